@@ -18,6 +18,8 @@ export function addDatasetEndpoints(app: FastifyInstance, paths: OutputPaths): v
     '/dataset/:version(^[1-9]\\d*$)',
     limitedAs('dataset'),
     (request, reply) => {
+      // Fetch adds `no-cache` to every conditional request, and the file sender would then never answer 304.
+      delete request.raw.headers['cache-control'];
       const name = path.basename(paths.dataset(Number(request.params.version)));
       return reply
         .header('cache-control', CACHE_CONTROL)

@@ -28,7 +28,7 @@ function csvLine(cells: unknown[]): string {
   return stringify([cells], {
     record_delimiter: 'windows',
     quoted_match: /[;\t\r\n]/,
-    cast: { string: (text) => text.replace(FORMULA_START, "'") },
+    cast: { string: (text) => text.replaceAll('\0', ' ').replace(FORMULA_START, "'") },
   });
 }
 
@@ -37,12 +37,12 @@ function* csvLines(stateDir: string): Generator<string> {
   try {
     // The byte-order mark makes Excel read UTF-8.
     yield `\uFEFF${csvLine(COLUMNS)}`;
-    const rows = db.prepare(`SELECT ${COLUMNS.join(', ')} FROM reports ORDER BY arrival`).iterate();
-    for (const row of rows as Iterable<Record<string, unknown>>) {
+    // Rows are read as JSON, since the driver cuts a text column at its first NUL character.
+    const rows = db.prepare(`SELECT json_array(${COLUMNS.join(', ')}) FROM reports ORDER BY arrival`).raw();
+    for (const [row] of rows.iterate() as Iterable<[string]>) {
+      const values = JSON.parse(row) as (string | number | null)[];
       yield csvLine(
-        COLUMNS.map((name) =>
-          name.endsWith('At') ? new Date(row[name] as number).toISOString() : row[name],
-        ),
+        values.map((value, i) => (COLUMNS[i].endsWith('At') ? new Date(Number(value)).toISOString() : value)),
       );
     }
   } finally {

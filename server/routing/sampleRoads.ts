@@ -8,9 +8,10 @@ const MIN_POPULATION = 20_000;
 /** A town this close to a larger one shares its roads. */
 const SUBURB_KM = 12;
 const MAX_ROAD_KM = 300;
-/** A point farther than this from every village is taken for sea. */
-const LAND_KM = 15;
 const STEP_KM = 10;
+
+/** A point farther than this from every village is taken for sea. The north is more thinly settled. */
+const landKm = ({ lat }: LatLon): number => (lat > 54 ? 25 : 15);
 
 function neighbourhoods<T extends LatLon>(places: readonly T[]): (center: LatLon, radiusKm: number) => T[] {
   const index = new KDBush(places.length);
@@ -65,7 +66,7 @@ export function inventRoads(towns: readonly Town[]): LatLon[][] {
       );
       if (blocked) continue;
       const between = pointsBetween(town, other);
-      if (between.every((point) => villagesAround(point, LAND_KM).length > 0))
+      if (between.every((point) => villagesAround(point, landKm(point)).length > 0))
         roads.push([town, ...between, other]);
     }
   }

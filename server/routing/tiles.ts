@@ -24,7 +24,9 @@ async function runBuilder(roadFile: string, tileDir: string): Promise<boolean> {
   const builder = spawn(program, ['--inline-config', JSON.stringify(buildConfig(tileDir)), roadFile], {
     stdio: 'ignore',
   });
+  // The builder must not outlive this worker, and a signal's default action would skip the exit event.
   process.once('exit', () => builder.kill('SIGKILL'));
+  process.once('SIGTERM', () => process.exit());
   const [exitCode] = await once(builder, 'exit');
   // It also reports success for a file that holds no road.
   return (

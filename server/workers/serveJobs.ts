@@ -17,5 +17,4 @@ export function serveJobs<Job, Answer>(run: (job: Job) => Promise<Answer>): void
     });
   });
   process.on('disconnect', () => process.exit());
-  process.on('SIGTERM', () => process.exit());
 }
