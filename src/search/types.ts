@@ -53,6 +53,8 @@ export interface SearchResult {
 }
 
 export interface Finder {
+  /** Builds the index of a mode ahead of its first keystroke. */
+  prepare(kind: SuggestionKind): void;
   suggest(kind: SuggestionKind, text: string, options?: SuggestOptions): Suggestion[];
   /** Every motorway that has stations: the driver's country first, A2 before A10. */
   motorways(near: LatLon | null): MotorwayGroup[];

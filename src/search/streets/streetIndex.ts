@@ -1,0 +1,137 @@
+import { distanceKm } from '../../domain/geo';
+import type { PricedStation } from '../../domain/station';
+import { trailingCountry } from '../countryNames';
+import type { CountryNames } from '../countryNames';
+import type { ModeIndex, Scope } from '../modeIndex';
+import { best, closestTo, distanceScore, kmToClosest, MATCH, middleOf, stationScore } from '../ranking';
+import type { Suggestion } from '../suggestion';
+import { foldWords, spellings } from '../text/fold';
+import { builtUpKm } from '../towns/linkTown';
+import type { Places } from '../towns/places';
+import { localNameOf, pointOf } from '../towns/townTable';
+import { fitStreet } from './fitStreet';
+import type { StreetFit } from './fitStreet';
+import { buildStreetTable } from './streetTable';
+import type { Street } from './streetTable';
+import { identifies, streetWords } from './streetWords';
+import type { StreetWord } from './streetWords';
+import { findTownSpans } from './townSpans';
+import type { TownSpan } from './townSpans';
+import { findWordHits } from './wordHits';
+
+interface Candidate {
+  street: Street;
+  match: number;
+  score: number;
+}
+
+/** More words than any address has. */
+const MAX_WORDS = 40;
+const TOWN_POINTS = 15;
+/** In `via roma milano` the town is Milano: a word right after `via` is rather the street's. */
+const TOWN_AFTER_KIND_COST = 8;
+const WHOLE_ROAD_POINTS = 10;
+/** A province after a town, as in `Modena (MO)`. */
+const PROVINCE = /\(\s*[a-z]{2}\s*\)/gi;
+
+export function createStreetIndex(
+  stations: readonly PricedStation[],
+  places: Places,
+  countries: CountryNames,
+): ModeIndex {
+  const table = buildStreetTable(stations, places);
+
+  /** How the street's town matches a span. A street just outside the named town counts as an inner match. */
+  function townMatch(street: Street, { towns }: TownSpan): number | undefined {
+    const own = street.town === undefined ? undefined : towns.get(street.town);
+    if (own !== undefined || street.wholeRoad) return own;
+    for (const [row, match] of towns) {
+      if (match !== MATCH.exact) break;
+      if (distanceKm(street.stations[0], pointOf(places, row)) < builtUpKm(places, row)) return MATCH.inner;
+    }
+    return undefined;
+  }
+
+  function townPoints(words: readonly StreetWord[], { from }: TownSpan): number {
+    const followsKind = words[from - 1]?.role === 'kind' && !words.slice(0, from).some(identifies);
+    return TOWN_POINTS - (followsKind ? TOWN_AFTER_KIND_COST : 0);
+  }
+
+  function match(text: string, { near, country }: Scope, withTypos: boolean): Candidate[] {
+    const words = streetWords(text);
+    if (words.length === 0 || words.length > MAX_WORDS) return [];
+    const isNamed = words.some(identifies);
+    // With no name typed, as in `via` or `via e`, the last word is looked up as the start of one.
+    const needed = words.map((word, at) => identifies(word) || (!isNamed && at === words.length - 1));
+    const hits = findWordHits(table, words, needed, withTypos);
+    const spans = findTownSpans(places, foldWords(text), words, withTypos);
+    for (const { towns } of spans) {
+      for (const row of towns.keys())
+        for (const at of table.byTown.get(row) ?? []) hits.set(at, hits.get(at) ?? []);
+    }
+
+    const found: Candidate[] = [];
+    hits.forEach((wordHits, at) => {
+      const street = table.streets[at];
+      if (country && street.stations[0].countryCode !== country) return;
+      let fit: StreetFit | null = wordHits.length > 0 ? fitStreet(street, words, wordHits) : null;
+      for (const span of spans) {
+        const rest = fitStreet(street, words, wordHits, span.from, span.to);
+        const town = rest ? townMatch(street, span) : undefined;
+        if (!rest || town === undefined) continue;
+        const inTown = { match: Math.min(rest.match, town), points: rest.points + townPoints(words, span) };
+        if (!fit || inTown.match + inTown.points > fit.match + fit.points) fit = inTown;
+      }
+      if (!fit) return;
+      const standing = street.wholeRoad ? WHOLE_ROAD_POINTS : stationScore(street.stations.length);
+      const score = fit.match + fit.points + standing + distanceScore(kmToClosest(near, street.stations));
+      found.push({ street, match: fit.match, score });
+    });
+    return found;
+  }
+
+  function describe({ street, match: kind }: Candidate, { near }: Scope): Suggestion {
+    const { lat, lon } =
+      street.wholeRoad && near ? closestTo(near, street.stations) : middleOf(street.stations);
+    return {
+      key: street.key,
+      kind: 'street',
+      label: street.label,
+      detail: street.town === undefined ? '' : localNameOf(places, street.town),
+      countryCode: street.stations[0].countryCode,
+      lat,
+      lon,
+      stationCount: street.stations.length,
+      ...(kind <= MATCH.typo && { corrected: true }),
+    };
+  }
+
+  /** The text as typed, then in other spellings, then without a province or a country at its end. */
+  function readings(text: string, scope: Scope): [string, Scope][] {
+    const all = [...spellings(text), text.replace(PROVINCE, ' ')].map((other): [string, Scope] => [
+      other,
+      scope,
+    ]);
+    const words = foldWords(text.replace(PROVINCE, ' '));
+    const named = trailingCountry(words, countries);
+    if (named && named.country === (scope.country ?? named.country)) {
+      all.push([words.slice(0, -named.length).join(' '), { ...scope, country: named.country }]);
+    }
+    return all.filter(([other], at) => at === 0 || other !== text);
+  }
+
+  return {
+    suggest(text, scope) {
+      const all = readings(text, scope);
+      for (const withTypos of [false, true]) {
+        for (const [reading, narrowed] of all) {
+          const found = match(reading, narrowed, withTypos);
+          if (found.length > 0)
+            return best(found, scope.limit).map((candidate) => describe(candidate, scope));
+        }
+      }
+      return [];
+    },
+    stationsOf: ({ key }) => table.byKey.get(key)?.stations ?? [],
+  };
+}

@@ -1,0 +1,67 @@
+import { foldWords } from '../text/fold';
+import { CONNECTIVES, SAINTS, wordSet } from '../text/smallWords';
+import { JOINED_KIND, ROAD_LETTERS, STREET_KINDS, WORD_PAIRS } from './streetTypes';
+
+export interface StreetWord {
+  text: string;
+  /** A `name` or a `road` such as `ss16` identifies a street. The others only help to choose. */
+  role: 'name' | 'road' | 'kind' | 'number' | 'filler';
+  /** The same for every way to write the word. */
+  meaning: string;
+  /** The position among the folded words of the first and the last that this one was made of. */
+  first: number;
+  last: number;
+}
+
+const FILLERS = wordSet('km sn snc bis nr no n num ind');
+const NUMBER = /^\d/;
+const PIECES = /\d+|\D+/g;
+
+export function identifies(word: StreetWord): boolean {
+  return word.role === 'name' || word.role === 'road';
+}
+
+function classify(text: string, first: number, last: number): StreetWord {
+  const kind = STREET_KINDS.get(text);
+  if (kind) return { text, role: 'kind', meaning: kind, first, last };
+  if (NUMBER.test(text)) return { text, role: 'number', meaning: text, first, last };
+  if (SAINTS.has(text)) return { text, role: 'filler', meaning: 'saint', first, last };
+  const isFiller = text.length === 1 || CONNECTIVES.has(text) || FILLERS.has(text);
+  return { text, role: isFiller ? 'filler' : 'name', meaning: text, first, last };
+}
+
+/** Whether a number after these words is a road's: `SS 16`, `S.P. n. 9` and `A-7`, but not `Via Roma n. 7`. */
+function roadStart(words: readonly StreetWord[]): number {
+  const at = words.length - 1;
+  if (at < 0) return -1;
+  const before = words[at - 1];
+  const isNumberSign = /^(n|nr|no)$/.test(words[at].text);
+  if (isNumberSign && before?.role === 'kind' && ROAD_LETTERS.test(before.meaning)) return at - 1;
+  const followsAddress = before && (before.role === 'number' || (isNumberSign && identifies(before)));
+  return ROAD_LETTERS.test(words[at].meaning) && (words[at].role === 'kind' || !followsAddress) ? at : -1;
+}
+
+/** Reads a street, stored or typed, into words that compare alike however they were shortened or joined. */
+export function streetWords(text: string): StreetWord[] {
+  const words: StreetWord[] = [];
+  foldWords(text).forEach((folded, at) => {
+    for (const piece of folded.match(PIECES) ?? []) {
+      const previous = words[words.length - 1];
+      const pair = previous && WORD_PAIRS.get(`${previous.text} ${piece}`);
+      const road = NUMBER.test(piece) ? roadStart(words) : -1;
+      const joined = piece.length > 4 && !STREET_KINDS.has(piece) && JOINED_KIND.exec(piece);
+      if (pair) {
+        words[words.length - 1] = classify(pair, previous.first, at);
+      } else if (road >= 0) {
+        const [{ meaning, first }] = words.splice(road);
+        const code = meaning + Number(piece);
+        words.push({ text: code, role: 'road', meaning: code, first, last: at });
+      } else if (joined) {
+        words.push(classify(joined[1], at, at), classify(joined[2], at, at));
+      } else {
+        words.push(classify(piece, at, at));
+      }
+    }
+  });
+  return words;
+}

@@ -1,0 +1,43 @@
+import { trailingCountry } from '../countryNames';
+import type { CountryNames } from '../countryNames';
+import { foldKey, foldWords } from '../text/fold';
+
+export interface CityReading {
+  name: string;
+  country?: string;
+}
+
+/** Where two letters after a town's name are its province or canton. */
+const PROVINCE_COUNTRIES = ['IT', 'CH'];
+const POSTAL_CODE = /(^|\s)([a-z]{1,2}-)?\d[\d -]{2,}\d(?=[\s,]|$)/i;
+
+/** The ways to read typed text as a town with something after it, the likeliest first. */
+export function cityReadings(typed: string, countries: CountryNames): CityReading[] {
+  const text = typed.replace(POSTAL_CODE, ' ');
+  const whole = { name: text };
+  const inProvince = (name: string, suffix: string): CityReading[] =>
+    suffix.length === 2 ? PROVINCE_COUNTRIES.map((country) => ({ name, country })) : [];
+
+  const parts = text.split(/[,(]/).filter((part) => foldKey(part));
+  if (parts.length > 1) {
+    const suffix = foldKey(parts[parts.length - 1]);
+    const country = countries.get(suffix);
+    if (!country) return [whole, ...inProvince(parts[0], suffix), { name: parts[0] }];
+    const inCountry = [...new Set([parts.slice(0, -1).join(' '), parts[0]])].map((name) => ({
+      name,
+      country,
+    }));
+    const others = inProvince(parts[0], suffix);
+    // One letter is as likely to start the rest of a name, as in `Frankfurt (M`, as to be a country's sign.
+    return suffix.length === 1 ? [whole, ...inCountry, { name: parts[0] }] : [...inCountry, ...others, whole];
+  }
+
+  const words = foldWords(text);
+  if (words.length < 2) return [whole];
+  const named = trailingCountry(words, countries);
+  return [
+    whole,
+    ...(named ? [{ name: words.slice(0, -named.length).join(' '), country: named.country }] : []),
+    ...inProvince(words.slice(0, -1).join(' '), words[words.length - 1]),
+  ];
+}
