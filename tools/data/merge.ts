@@ -3,11 +3,11 @@ import * as v from 'valibot';
 import { countryCurrency, priceCap } from '../../src/domain/currencies';
 import { GAS_TYPES, StationSchema } from '../../src/domain/station';
 import type { GasType, Price, Station } from '../../src/domain/station';
-import { closestTown, MAX_TOWN_DISTANCE_KM } from './closestTown';
 import type { Match } from './match';
 import type { Fields, ReportProblem } from './records';
 import { newest } from './sources/values';
 import { tidyFields } from './tidy/fields';
+import { closestTown, doubtAboutPosition } from './surroundings';
 
 /** Lays a stronger record's fields over the weaker ones', and drops what they make untrue. */
 function overlay(weaker: Fields, stronger: Fields): Fields {
@@ -29,15 +29,12 @@ export function mergeStation({ id, records }: Match, report: ReportProblem): Sta
   const sources = [...new Set(records.map(({ source }) => source.credit.id).reverse())];
   const station = v.parse(StationSchema, { name: '', ...fields, id, sources });
 
-  const town = closestTown(station, countryCode);
-  if (!town) {
-    const { where } = records.findLast(({ fields: { lat } }) => lat !== undefined) ?? records[0];
-    report(
-      where,
-      `no town of ${countryCode} is within ${MAX_TOWN_DISTANCE_KM} km; check the position and the country`,
-    );
-  }
-  if (town && !station.city) station.nearTown = town.name;
+  const doubt = doubtAboutPosition(station);
+  const placedBy = records.findLast(({ fields: { lat } }) => lat !== undefined);
+  if (doubt && placedBy) report(placedBy.where, `${doubt}; ${id} is kept, so check its position`);
+
+  const town = station.city ? null : closestTown(station);
+  if (town) station.nearTown = town.name;
   station.name ||= station.operator || `CNG ${station.city || station.nearTown || ''}`.trim();
   return station;
 }

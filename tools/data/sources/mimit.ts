@@ -1,11 +1,11 @@
 import { attempt, BadFile, BadValue, knownFields } from '../records';
 import type { Fields, ReportProblem, SourceRecord } from '../records';
-import { titleCase } from '../tidy/casing';
+import { titleCase, townCase } from '../tidy/casing';
 import { SOURCES } from './catalogue';
 import type { SourceFile } from './files';
 import { ITALIAN_DATES, readMimitPrices } from './mimitPrices';
 import { readMimitRows } from './mimitRows';
-import { newest, readPosition, readTimestamp } from './values';
+import { checkLengths, newest, readPosition, readTimestamp } from './values';
 
 const COLUMNS =
   'idImpianto|Gestore|Bandiera|Tipo Impianto|Nome Impianto|Indirizzo|Comune|Provincia|Latitudine|Longitudine'.split(
@@ -21,12 +21,15 @@ function splitAddress(address: string): Fields {
   const text = address.replace(/( -)+$/, '');
   const [, front, lastCode] = /^(.*?)(?:(?:^|[ ,])(\d{5}))?$/.exec(text) ?? [];
   const [, street = front, innerCode] = /^(.*?) (\d{5}), .*\([A-Z]{2}\)/.exec(front) ?? [];
-  return { street: titleCase(street, 'IT'), postalCode: lastCode ?? innerCode };
+  const postalCode = lastCode ?? innerCode;
+  const [beforeCode] = postalCode ? street.split(` ${postalCode} `) : [street];
+  return { street: titleCase(beforeCode, 'IT'), postalCode };
 }
 
 function readStation(cells: string[]): Fields {
   if (cells.length < COLUMNS.length)
     throw new BadValue(`the row has ${cells.length} fields, not ${COLUMNS.length}`);
+  checkLengths(cells);
   // A stray "|" in a name shifts the fields after it, so they are counted from the type and from the right.
   const typeIndex = Math.max(
     3,
@@ -35,7 +38,7 @@ function readStation(cells: string[]): Fields {
   const [manager, brand, siteName] = [cells[1], cells[typeIndex - 1], cells[typeIndex + 1]];
   const [address, town, , lat, lon] = cells.slice(-5);
 
-  const city = titleCase(town, 'IT');
+  const city = townCase(town, 'IT');
   const operator = !brand || NO_BRAND.test(brand) ? titleCase(manager, 'IT') : brand;
   const ownName = titleCase(siteName.replace(LEADING_SITE_NUMBER, ''), 'IT');
   const isNumbered = LEADING_SITE_NUMBER.test(siteName) || !/\p{L}/u.test(ownName);

@@ -1,12 +1,21 @@
+import { parse } from 'csv-parse/sync';
+
 import { BadFile } from '../records';
 import type { SourceFile } from './files';
 import { findHeader } from './header';
 import type { Row } from './tableRows';
 import { cleanText, keyOf } from './values';
 
-/** The ministry does not quote, so quotation marks around a whole cell are only decoration. */
-function cellsOf(line: string): string[] {
-  return line.split('|').map((cell) => cleanText(cell).replace(/^" ?([^"]*?) ?"$/, '$1'));
+/** The ministry separates with "|" and never quotes. A spreadsheet saves with its own delimiter, and does. */
+function splitLine(line: string, delimiter: string): string[] {
+  if (delimiter === '|') return line.split('|');
+  return parse(line, { delimiter, relax_quotes: true, skip_records_with_error: true })[0] ?? [line];
+}
+
+function cellsOf(line: string, delimiter: string, width: number): string[] {
+  const cells = splitLine(line, delimiter).map((cell) => cleanText(cell).replace(/^" ?([^"]*?) ?"$/, '$1'));
+  while (cells.length > width && cells.at(-1) === '') cells.pop();
+  return cells;
 }
 
 /** Reads the title lines of one of the ministry's files, and splits the lines that `wanted` picks. */
@@ -18,20 +27,22 @@ export function readMimitRows(
   const { file } = source;
   const text = source.text();
   const lines = text.split('\n');
-  const headerLine = findHeader(text, columns[0])?.line;
+  const header = findHeader(text, columns[0]);
+  const cellsAt = (index: number): string[] =>
+    cellsOf(lines[index], header?.delimiter ?? '|', columns.length);
   if (
-    !headerLine ||
-    cellsOf(lines[headerLine - 1])
+    !header ||
+    cellsAt(header.line - 1)
       .map(keyOf)
       .join() !== columns.map(keyOf).join()
   )
     throw new BadFile(
-      { file, line: headerLine },
+      { file, line: header?.line },
       `lacks the ministry's header, ${columns.join('|')}; use the file as it was downloaded`,
     );
 
   const rows: Row[] = [];
-  for (let index = headerLine; index < lines.length; index++)
-    if (wanted(lines[index])) rows.push({ where: { file, line: index + 1 }, cells: cellsOf(lines[index]) });
-  return { title: lines.slice(0, headerLine - 1).join(' '), rows };
+  for (let index = header.line; index < lines.length; index++)
+    if (wanted(lines[index])) rows.push({ where: { file, line: index + 1 }, cells: cellsAt(index) });
+  return { title: lines.slice(0, header.line - 1).join(' '), rows };
 }

@@ -1,3 +1,4 @@
+import type { LatLon } from '../../../src/domain/geo';
 import { readHoursWithLostSemicolons } from '../hours';
 import { attempt, knownFields } from '../records';
 import type { Fields, Location, ReportProblem, SourceRecord } from '../records';
@@ -6,7 +7,7 @@ import { SOURCES } from './catalogue';
 import type { SourceFile } from './files';
 import { readGpx } from './gpx';
 import { countryOfFile } from './osmCountry';
-import { cleanText, readPhone, readPosition, readTimestamp } from './values';
+import { checkLengths, cleanText, readPhone, readPosition, readTimestamp } from './values';
 
 type Tags = Record<string, string | undefined>;
 
@@ -68,6 +69,11 @@ function fieldsOf(tags: Tags, countryCode: string, where: Location, report: Repo
   };
 }
 
+/** Older files carry no ids, and there the position is all that stays the same between builds. */
+function idOf({ id = '' }: Tags, { lat, lon }: LatLon): string {
+  return /^(node|way|relation)\/\d{1,20}$/.test(id) ? `osm-${id.replace('/', '-')}` : `osm-${lat}_${lon}`;
+}
+
 /** Reads the public CNG stations from a country's GPX file of OpenStreetMap fuel stations. */
 export function readOsm(file: SourceFile, report: ReportProblem): SourceRecord[] {
   const countryCode = countryOfFile(file);
@@ -80,13 +86,12 @@ export function readOsm(file: SourceFile, report: ReportProblem): SourceRecord[]
   return waypoints.flatMap(({ where, lat, lon, description }) => {
     const tags = readTags(description);
     if (!isOffered(tags[CNG_KEY]) || tags.access === 'private' || tags.access === 'no') return [];
-    const position = attempt(() => readPosition(lat, lon), where, report, 'the waypoint is left out');
-    if (!position) return [];
-    // Older files carry no ids, and there the position is all that stays the same between builds.
-    const id = /^(node|way|relation)\/\d{1,20}$/.test(tags.id ?? '')
-      ? tags.id?.replace('/', '-')
-      : `${position.lat}_${position.lon}`;
-    const fields = { ...fieldsOf(tags, countryCode, where, report), ...position, updatedAt };
-    return { id: `osm-${id}`, source: SOURCES.osm, where, fields, prices: [] };
+    const read = (): SourceRecord => {
+      checkLengths(Object.values(tags));
+      const position = readPosition(lat, lon);
+      const fields = { ...fieldsOf(tags, countryCode, where, report), ...position, updatedAt };
+      return { id: idOf(tags, position), source: SOURCES.osm, where, fields, prices: [] };
+    };
+    return attempt(read, where, report, 'the waypoint is left out') ?? [];
   });
 }

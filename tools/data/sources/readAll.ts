@@ -28,7 +28,8 @@ export function readAll(
     }
     if (file !== ministry.at(-1)) return [];
     const records = readMimit(ministry, report);
-    if (records.length === 0) throw new BadFile(file, "and the ministry's other file hold no CNG station");
+    if (records.length === 0)
+      throw new BadFile(file, "gives no CNG station that the ministry's register lists");
     return counted(records);
   });
 }

@@ -9,7 +9,7 @@ import type { SourceFile } from './files';
 import { FIELD_COLUMNS, readCountry } from './tableColumns';
 import { PROMOTION_PREFIX, readColumnNames } from './tableHeader';
 import { readRows } from './tableRows';
-import { newest, quoted, readNumber, readPosition, readTimestamp } from './values';
+import { checkLengths, newest, quoted, readNumber, readPosition, readTimestamp } from './values';
 
 /** A row's cells that hold something, by column name. */
 type Cells = Record<string, string | undefined>;
@@ -78,6 +78,7 @@ function readPrices(cells: Cells, readCell: ReadCell, undated: () => string): So
 }
 
 function readRecord(cells: Cells, where: Location, file: SourceFile, report: ReportProblem): SourceRecord {
+  checkLengths(Object.values(cells));
   const { id, fields } = readIdentity(cells);
   const readCell: ReadCell = (column, read) => {
     const text = cells[column];
@@ -87,7 +88,10 @@ function readRecord(cells: Cells, where: Location, file: SourceFile, report: Rep
   };
 
   for (const [name, { read, cleared }] of Object.entries(FIELD_COLUMNS))
-    Object.assign(fields, cleared && isNone(cells[name]) ? cleared : readCell(name, read));
+    Object.assign(
+      fields,
+      cleared && isNone(cells[name]) ? cleared : readCell(name, (text) => read(text, fields)),
+    );
   Object.assign(fields, readPromotion(cells));
 
   const prices = readPrices(cells, readCell, () => {

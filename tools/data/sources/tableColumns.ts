@@ -8,7 +8,7 @@ import { fuelCardName, paymentMethodId } from '../tidy/payment';
 import { keyOf, quoted, readNumber, readPhone } from './values';
 
 interface Column {
-  read(text: string): Fields;
+  read(text: string, earlier: Fields): Fields;
   /** What the word `none` sets. A column without it cannot be cleared. */
   cleared?: Fields;
 }
@@ -52,7 +52,7 @@ function readInRange(text: string, label: string, max: number): number {
   throw new BadValue(`${label} ${quoted(text)} is not between 0 and ${max}`);
 }
 
-function textColumn(name: 'operator' | 'street' | 'postalCode' | 'city' | 'motorwayDirection'): Column {
+function textColumn(name: 'operator' | 'street' | 'postalCode'): Column {
   return { read: (text) => ({ [name]: text }), cleared: { [name]: '' } };
 }
 
@@ -65,11 +65,17 @@ export const FIELD_COLUMNS: Record<string, Column> = {
   // None is also a town near Turin, so a city cannot be cleared.
   city: { read: (city) => ({ city }) },
   motorway: { read: (motorway) => ({ motorway }), cleared: { motorway: null } },
-  motorwayDirection: textColumn('motorwayDirection'),
+  motorwayDirection: {
+    read: (motorwayDirection) => ({ motorwayDirection }),
+    cleared: { motorwayDirection: undefined },
+  },
   motorwayKm: { read: (text) => ({ motorwayKm: readInRange(text, 'motorwayKm', 9999) }) },
   phone: { read: (text) => ({ phone: readPhone(text) }), cleared: { phone: null } },
-  open24h: { read: (text) => (readFlag(text, 'open24h') ? readHours('24/7') : { open24h: false }) },
   openingHours: { read: readHours, cleared: describeHours([]) },
+  open24h: {
+    read: (text, earlier) =>
+      readFlag(text, 'open24h') ? readHours('24/7') : { open24h: earlier.open24h ?? false },
+  },
   gasQualities: {
     read: (text) => ({
       gasQualities: readList(text, (entry) =>

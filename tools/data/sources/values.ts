@@ -6,6 +6,7 @@ import type { LatLon } from '../../../src/domain/geo';
 import { BadValue } from '../records';
 
 const MAX_QUOTED = 60;
+const MAX_VALUE_LENGTH = 1000;
 
 /** A value as a message shows it. */
 export function quoted(text: string): string {
@@ -19,6 +20,11 @@ export function cleanText(text: string): string {
     .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+}
+
+export function checkLengths(values: readonly (string | undefined)[]): void {
+  const long = values.find((value) => value && value.length > MAX_VALUE_LENGTH);
+  if (long) throw new BadValue(`${quoted(long)} is longer than ${MAX_VALUE_LENGTH} characters`);
 }
 
 /** What is left of a column's or a choice's name without case, spaces and punctuation. */

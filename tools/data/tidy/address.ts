@@ -40,7 +40,7 @@ export function tidyStreet(street: string, countryCode: string): string {
   return street
     .replace(NO_NUMBER, '')
     .replace(DOUBLED_TYPE, '')
-    .replace(/^(\S+) ([^(),]+) \((del?|dels|(?:de )?(?:la|las|los|el))\)/i, '$1 $3 $2')
+    .replace(/^(\S+) ([^(),]+)(?: \(|, )(del?|dels|(?:de )?(?:la|las|los|el))(?:\)|(?=,|$| km))/i, '$1 $3 $2')
     .replace(/^[ ,-]+|( \.|[ ,/-])+$/g, '');
 }
 

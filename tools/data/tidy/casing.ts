@@ -52,14 +52,17 @@ export function titleCase(text: string, countryCode: string): string {
     const lower = countryCode === 'TR' ? word.toLocaleLowerCase('tr') : word.toLowerCase();
     const upper = word.toUpperCase();
     const [before, after] = [source.slice(0, index), source.slice(index + word.length)];
-    const betweenWords = /\p{L}\.?[ -]$/u.test(before) && /^[ '’-] ?\p{L}/u.test(after);
+    const betweenWords =
+      word.length > 1
+        ? /[\p{L}\d][.'’")]?[ -]$/u.test(before) && /^[ '’-] ?\p{L}/u.test(after)
+        : /\p{L}\.? $/u.test(before) && /^[ '’] ?(?!km)\p{L}/iu.test(after);
     afterParticle =
       betweenWords &&
       (particles?.has(lower) ||
         (afterParticle && ARTICLES.has(lower)) ||
         (/^[dn]e$/.test(lower) && /^['’]/.test(after)));
 
-    if (word !== upper && word !== lower) return word;
+    if (word.replaceAll('ß', 'SS') !== upper && word !== lower) return word;
     if (afterParticle) return lower;
     if (/\d/.test(word))
       return word.replace(/^km(?=\d)|\p{L}{5,}/giu, (part) => titleCase(part, countryCode));
@@ -70,7 +73,15 @@ export function titleCase(text: string, countryCode: string): string {
   });
 }
 
+/** As titleCase, for a town: its name holds no acronym, and Italy writes "Santa Maria la Fossa". */
+export function townCase(text: string, countryCode: string): string {
+  const name = titleCase(text, countryCode).replace(/\p{Lu}{2,}/gu, (word) =>
+    ROMAN_NUMERAL.test(word) ? word : word[0] + word.slice(1).toLowerCase(),
+  );
+  return countryCode === 'IT' ? name.replaceAll(' La ', ' la ') : name;
+}
+
 /** Tidies text that is all in capitals. Text in mixed case is taken to be as its author wants it. */
-export function tidyCapitals(text: string, countryCode: string): string {
-  return /[^\P{Ll}ßªº]/u.test(text.replace(/\bkm\b/gi, '')) ? text : titleCase(text, countryCode);
+export function tidyCapitals(text: string, countryCode: string, recase = titleCase): string {
+  return /[^\P{Ll}ßªº]/u.test(text.replace(/\bkm\b/gi, '')) ? text : recase(text, countryCode);
 }

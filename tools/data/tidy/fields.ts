@@ -2,7 +2,7 @@ import { knownFields } from '../records';
 import type { Fields, ReportProblem, SourceRecord } from '../records';
 import { keyOf, quoted } from '../sources/values';
 import { splitPostalCode, tidyCity, tidyPostalCode, tidyStreet } from './address';
-import { tidyCapitals } from './casing';
+import { tidyCapitals, townCase } from './casing';
 import { findMotorwayCodes, readMotorwayCodes } from './motorwayCodes';
 import { motorwayPosition } from './motorwayPosition';
 
@@ -14,7 +14,7 @@ function addressFields({ street, postalCode, city }: Fields, countryCode: string
   return {
     street: street && tidyCapitals(tidyStreet(split?.street ?? street, countryCode), countryCode),
     postalCode: given ?? split?.postalCode,
-    city: town && tidyCapitals(tidyCity(town), countryCode),
+    city: town && tidyCapitals(tidyCity(town), countryCode, townCase),
   };
 }
 

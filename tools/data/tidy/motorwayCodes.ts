@@ -25,8 +25,10 @@ const NAMED_ROUTES: [country: string, name: RegExp, code: string][] = [
 /** Words which show that a text is about a main road. */
 const ROAD_WORDS =
   /autostra[dß]|autobahn(?!s)|\bBAB\b|autopista|autov[ií]a|autoroute|auto-?estrada|autópálya|autocesta|avtocesta|snelweg|motorway|motorv[eä]|d[aá]lnic|diaľnic|raccord|tangenz|complanare|carretera|\bctra\b|statale|rast(st|hof|pl|anl)|autohof|services?\b|servi[zcç]i?o|\baire\b|\bexit\b|junction|ausfahrt|uscita|salida|sortie|richtung|\bdir\b|\bkm|км|а\/д|трас|автомагистр|αυτοκινητ/iu;
-/** Words after which a code is the road itself: "An der A7", "Calle A-2". */
-const LEADS_TO_ROAD = /(^|, ?|\b(an der|aan de|langs de|calle|via|strada) )$/i;
+/** Words after which a code is the road itself: "An der A7". */
+const LEADS_TO_ROAD = /(^|, ?|\b(an der|aan de|langs de) )$/i;
+/** "Calle A-2" is the motorway, but "Calle C-4" and "Calle A 2" are streets of an industrial estate. */
+const STREET_TYPE_AND_CODE = /^(calle|via|strada) AP?-?\d+$/i;
 /** After these comes a unit's number, or the rest of a house number. */
 const LEADS_TO_UNIT =
   /(\d ?[,/-]? ?|\/|\b(unit|units|block|blok|bloque|blocco|building|bldg|gate|plot|lot|lotto|interno|int|scala|edificio|capannone|palazzina|isola|settore|sector|zona|zone|nave|parcela|manzana|local|puerta|portal|halle?|hala|haus|gebäude|tor|top|stiege|bus|bât|bâtiment|box|nr|no|n)\.? )$/iu;
@@ -75,7 +77,9 @@ export function findMotorwayCodes(original: string, kind: 'street' | 'name', cou
     const code = spell(letters, number, countryCode);
     const continuesList = match.index - lastEnd <= 3 && gap !== ' ';
     const afterKm = /\bkm\.? ?[\d.,+]+ ?$/i.test(before);
-    const leads = LEADS_TO_ROAD.test(before) && (kind === 'name' || !before.endsWith(', ') || aboutRoad);
+    const leads =
+      STREET_TYPE_AND_CODE.test(before + found) ||
+      (LEADS_TO_ROAD.test(before) && (kind === 'name' || !before.endsWith(', ') || aboutRoad));
     const afterRoadWord = ROAD_WORDS.test(before.trimEnd().split(' ').at(-1) ?? '');
     const supported =
       gap === ' '

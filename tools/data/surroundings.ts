@@ -1,0 +1,55 @@
+import { distanceKm } from '../../src/domain/geo';
+import type { Station } from '../../src/domain/station';
+import { europeanTowns } from '../places/towns';
+import type { Town } from '../places/towns';
+import { indexPoints } from './nearby';
+import type { FindNearby } from './nearby';
+
+const MIN_POPULATION = 1000;
+const MAX_KM_TO_ANY_TOWN = 150;
+const MAX_KM_TO_OWN_CITY = 25;
+
+interface Gazetteer {
+  findNearby: FindNearby<Town>;
+  byName: Map<string, Town[]>;
+}
+
+let loaded: Gazetteer | undefined;
+
+function gazetteer(): Gazetteer {
+  if (loaded) return loaded;
+  const towns = europeanTowns().filter((town) => !town.district && town.population >= MIN_POPULATION);
+  const byName = new Map<string, Town[]>();
+  for (const town of towns) {
+    const key = town.countryCode + town.name;
+    byName.set(key, [...(byName.get(key) ?? []), town]);
+  }
+  return (loaded = { findNearby: indexPoints(towns), byName });
+}
+
+/** The closest town in the station's country, or null when none is anywhere near. */
+export function closestTown(station: Station): Town | null {
+  for (const radiusKm of [5, 25, MAX_KM_TO_ANY_TOWN]) {
+    const found = gazetteer()
+      .findNearby(station, radiusKm)
+      .find(({ item }) => item.countryCode === station.countryCode);
+    if (found) return found.item;
+  }
+  return null;
+}
+
+/** Why a station's position does not fit its country or its city, or null when nothing speaks against it. */
+export function doubtAboutPosition(station: Station): string | null {
+  const { city, countryCode } = station;
+  const { byName, findNearby } = gazetteer();
+  const namesakes = byName.get(countryCode + city);
+  if (!namesakes)
+    return closestTown(station) ? null : `no town of ${countryCode} is within ${MAX_KM_TO_ANY_TOWN} km`;
+
+  const km = Math.min(...namesakes.map((town) => distanceKm(station, town)));
+  if (km <= MAX_KM_TO_OWN_CITY) return null;
+  const knownByOtherName = findNearby(station, MAX_KM_TO_OWN_CITY).some(
+    ({ item }) => item.name.includes(city) || item.otherNames.includes(city),
+  );
+  return knownByOtherName ? null : `${city} is ${Math.round(km)} km away`;
+}
