@@ -1,0 +1,3 @@
+import { buildMapAssets } from './buildMapAssets';
+
+buildMapAssets();
