@@ -1,0 +1,33 @@
+import type { FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+
+import { MAP_COLORS } from '../../theme/mapColors';
+import { useScheme } from '../../theme/useColors';
+import { circleFeatures, markFeatures, routeFeatures, stationFeatures } from './features';
+import { OVERLAY_IDS, overlayLayers } from './overlays';
+import type { Overlay } from './overlays';
+import type { MapCanvasProps } from './types';
+
+/** Keeps a small collection's identity while its content stays the same. */
+function useSameContent(collection: FeatureCollection): FeatureCollection {
+  const json = JSON.stringify(collection);
+  return useMemo(() => JSON.parse(json) as FeatureCollection, [json]);
+}
+
+/** Each source's data and layers. They keep their identity until they change, so nothing is sent twice. */
+export function useOverlays(props: MapCanvasProps): Overlay[] {
+  const { stations, priceOf, selected } = props;
+  const line = props.route?.geometry;
+  const selectedId = selected?.id ?? '';
+  const colors = MAP_COLORS[useScheme()];
+
+  const layers = useMemo(() => overlayLayers(colors, selectedId), [colors, selectedId]);
+  const data = {
+    circle: useSameContent(circleFeatures(props.circle)),
+    route: useMemo(() => routeFeatures(line), [line]),
+    marks: useSameContent(markFeatures(props)),
+    stations: useMemo(() => stationFeatures(stations, priceOf), [stations, priceOf]),
+    selected: useSameContent(stationFeatures(selected ? [selected] : [], priceOf)),
+  };
+  return OVERLAY_IDS.map((id) => ({ id, data: data[id], layers: layers[id] }));
+}

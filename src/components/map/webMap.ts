@@ -1,0 +1,61 @@
+import { Map, prewarm, setWorkerUrl } from 'maplibre-gl';
+import type { AddLayerObject, FilterSpecification, GeoJSONSource } from 'maplibre-gl';
+
+import images from '../../../generated/map/images.json';
+import metrics from '../../../generated/map/metrics.json';
+import { slotOf, sourceOptions } from './overlays';
+import type { Overlay } from './overlays';
+import { MAX_ZOOM, MIN_ZOOM, toLngLat } from './viewport';
+import type { View } from './viewport';
+
+setWorkerUrl('/maplibre-gl-worker.mjs');
+// The worker loads while the app reads its stations.
+prewarm();
+
+/** The app's own layers are checked against the style specification by a test, not at each launch. */
+const UNCHECKED = { validate: false };
+
+/** Decodes one of the app's images when a layer first needs it. */
+async function addImage(map: Map, name: string): Promise<void> {
+  const uri = (images as Record<string, string | undefined>)[name];
+  if (!uri) return;
+  const png = Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (byte) => byte.charCodeAt(0));
+  const bitmap = await createImageBitmap(new Blob([png]));
+  if (!map.hasImage(name)) map.addImage(name, bitmap, { pixelRatio: metrics.pixelRatio });
+}
+
+/** A north-up map with no style yet. */
+export function createWebMap(container: HTMLElement, { center, zoom }: View): Map {
+  const map = new Map({
+    container,
+    center: toLngLat(center),
+    zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: false,
+    fadeDuration: 0,
+    validateStyle: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.setMissingStyleImageResolver((name) => addImage(map, name));
+  // This is all that a map without controls needs of MapLibre's style sheet.
+  Object.assign(map.getCanvas().style, { position: 'absolute', touchAction: 'none', outlineOffset: '-2px' });
+  return map;
+}
+
+/** Adds an overlay to the style, or sends what differs from the one drawn before. */
+export function drawOverlay(map: Map, { id, data, layers }: Overlay, before: Overlay | undefined): void {
+  if (!before) {
+    map.addSource(id, { type: 'geojson', data, ...sourceOptions(id) });
+    layers.forEach((layer) => map.addLayer({ ...layer, source: id } as AddLayerObject, slotOf(id)));
+    return;
+  }
+  if (data !== before.data) void map.getSource<GeoJSONSource>(id)?.setData(data);
+  // Colours change only with the base style, which starts afresh.
+  if (layers !== before.layers) {
+    layers.forEach((layer) => map.setFilter(layer.id, layer.filter as FilterSpecification, UNCHECKED));
+  }
+}
