@@ -8,6 +8,7 @@ import { answerErrors } from './http/errors';
 import { addRateLimits } from './http/rateLimits';
 import { addWebApp } from './http/webApp';
 import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from './limits';
+import { addPlacesEndpoint } from './places/endpoint';
 import { addReportsEndpoint } from './reports/endpoint';
 import { addRouteEndpoint } from './routing/endpoint';
 import { resolveSettings } from './settings';
@@ -43,6 +44,7 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
     await addRateLimits(app);
     addDatasetEndpoints(app, paths);
     addReportsEndpoint(app, paths, settings);
+    addPlacesEndpoint(app, paths, settings);
     addRouteEndpoint(app, paths, settings);
     if (settings.webDir) await addWebApp(app, settings.webDir, paths.bundle);
 

@@ -21,6 +21,7 @@ import type { RunningServer, ServerOptions } from '../start';
 export interface Site {
   paths: OutputPaths;
   stateDir: string;
+  dataDir: string;
   /** What the servers from `start` have logged. */
   logged: string[];
   /** Writes a file under the site; `data/` is its data folder. */
@@ -49,6 +50,7 @@ export function newSite(): Site {
   return {
     paths,
     stateDir,
+    dataDir,
     logged,
     write(name, content) {
       const file = path.join(root, name);
