@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -55,6 +55,7 @@ test('a build sums up each source, and a failed one leaves its output', async ()
   const { manifest } = await build({ release: true });
   expect(manifest).toMatchObject({ sample: false, stationCount: 1 });
   expect(lines).toContain("Operator's tables: 1 stations, 0 also in another source, dated 2026-08-21");
+  expect(readdirSync(paths.bundle)).toContain('town-names.dat');
 
   const outputs = () =>
     [paths.manifest, path.join(paths.bundle, 'stations.dat')].map((file) => readFileSync(file));

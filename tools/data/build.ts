@@ -2,6 +2,7 @@ import { tz } from '@date-fns/tz';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { Manifest } from '../../src/domain/dataset';
+import { writePlaceFiles } from '../places/writePlaceFiles';
 import { generateSample } from '../sample/generate';
 import { dataDir, outputPaths } from '../shared/paths';
 import type { OutputPaths } from '../shared/paths';
@@ -57,6 +58,8 @@ export async function buildData({
   );
   const content = files.length > 0 ? assemble(files, report, log) : sampleContent(now);
 
+  log('Writing the towns and postal areas');
+  await writePlaceFiles(paths.bundle, sourceDir);
   const manifest = await publishDataset(content, paths, { now });
   const countries = new Set(content.stations.map((station) => station.countryCode));
   log(
