@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import type { EngineProps } from './engine';
 import type { Overlay } from './overlays';
-import { fromLngLat, toLngLat } from './viewport';
-import type { Point } from './viewport';
+import { toLngLat } from './viewport';
+import { watchGestures } from './webGestures';
 import { createWebMap, drawOverlay } from './webMap';
 
 /** Browser tests reach the map through its container. */
@@ -32,24 +32,23 @@ export function MapEngine({ ref, base, initialView, label, overlays, ...props }:
     base.onLoaded();
     props.onReady();
   });
-  const onError = useEffectEvent(() => base.onFailed());
-  const onTap = useEffectEvent((at: number[], point: Point) => props.onTap(fromLngLat(at), point));
-  const onLongPress = useEffectEvent((at: number[]) => props.onLongPress(fromLngLat(at)));
-  const onRest = useEffectEvent((map: Map, byUser: boolean) =>
-    props.onRest({ center: fromLngLat(map.getCenter().toArray()), zoom: map.getZoom() }, byUser),
-  );
+  const onError = useEffectEvent(base.onFailed);
+  const onTap = useEffectEvent(props.onTap);
+  const onLongPress = useEffectEvent(props.onLongPress);
+  const onRest = useEffectEvent(props.onRest);
 
   useEffect(() => {
-    const element = container.current;
-    if (!element) return;
-    const map = (element.map = createWebMap(element, initialView));
+    const map = container.current && createWebMap(container.current, initialView);
+    if (!map) return;
+    Object.assign(map.getContainer(), { map });
     map.on('style.load', () => onStyleLoad());
     // Tiles that fail offline come here too, and are no fault once the style has loaded.
     map.on('error', () => onError());
-    map.on('click', ({ lngLat, point }) => onTap(lngLat.toArray(), point));
-    // A right click, or a long press on a touch screen.
-    map.on('contextmenu', ({ lngLat }) => onLongPress(lngLat.toArray()));
-    map.on('moveend', ({ originalEvent }) => onRest(map, originalEvent !== undefined));
+    watchGestures(map, {
+      onTap: (at, point) => onTap(at, point),
+      onLongPress: (at) => onLongPress(at),
+      onRest: (view, byUser) => onRest(view, byUser),
+    });
     return () => map.remove();
   }, [initialView]);
 

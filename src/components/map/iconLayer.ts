@@ -6,8 +6,7 @@ export type Expression = Extract<FilterSpecification, unknown[]> & Extract<Layou
 export type IconLayer = Omit<SymbolLayerSpecification, 'source'>;
 
 interface IconOptions extends Pick<IconLayer, 'filter' | 'minzoom' | 'maxzoom' | 'paint'> {
-  /** Always an expression: on phones a plain string would be loaded as an address. */
-  image: Expression;
+  image: string | Expression;
   offset?: Layout['icon-offset'];
   size?: number;
 }
@@ -25,7 +24,6 @@ export function iconLayer(id: string, { image, offset, size = 1, ...rest }: Icon
       'icon-image': image,
       'icon-offset': offset ?? [0, 0],
       'icon-size': size,
-      'icon-padding': 0,
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,
     },

@@ -7,7 +7,7 @@ import type { IconLayer } from './iconLayer';
 import { clusterLayers, selectedLayers, stationLayers } from './stationLayers';
 
 /** The app's sources, from bottom to top. */
-export const OVERLAY_IDS = ['circle', 'route', 'marks', 'stations', 'selected'] as const;
+export const OVERLAY_IDS = ['circle', 'route', 'stations', 'marks', 'selected'] as const;
 export type OverlayId = (typeof OVERLAY_IDS)[number];
 
 export type OverlayLayer =
@@ -49,8 +49,8 @@ export function overlayLayers(colors: MapColors, selectedId: string): Record<Ove
       { id: 'search-circle-edge', type: 'line', paint: { 'line-color': colors.accent, 'line-width': 1.5 } },
     ],
     route: [routeLine('route-edge', colors.routeEdge, 9), routeLine('route-line', colors.accent, 5)],
-    marks: [iconLayer('marks', { image: ['get', 'image'] })],
     stations: [...clusterLayers(), ...stationLayers(selectedId)],
+    marks: [iconLayer('marks', { image: ['get', 'image'] })],
     selected: selectedLayers(),
   };
 }

@@ -29,7 +29,7 @@ function pinLayers(prefix: string, { image, filter, ...shared }: PinStyle): Icon
     iconLayer(`${prefix}-${name}`, {
       ...shared,
       filter: having(property),
-      image: ['concat', 'badge-', name],
+      image: `badge-${name}`,
       offset: [x, HEAD_Y + 9],
     });
   const character = (slot: number): IconLayer =>

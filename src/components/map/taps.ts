@@ -15,7 +15,7 @@ export const TAP_LAYERS = [
   'station-selected-tag',
 ];
 
-/** Makes the smallest image, a dot of 29 points, a target of 45. */
+/** Makes the smallest image, a dot of 29 points, a target of at least 44. */
 const TAP_SLACK = 8;
 /** Pins closer than this hide each other. */
 const STACKED_POINTS = 12;

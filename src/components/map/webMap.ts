@@ -1,5 +1,5 @@
-import { Map, prewarm, setWorkerUrl } from 'maplibre-gl';
-import type { AddLayerObject, FilterSpecification, GeoJSONSource } from 'maplibre-gl';
+import { GPUInitializationError, Map, prewarm, setWorkerUrl } from 'maplibre-gl';
+import type { AddLayerObject, FilterSpecification, GeoJSONSource, MapOptions } from 'maplibre-gl';
 
 import images from '../../../generated/map/images.json';
 import metrics from '../../../generated/map/metrics.json';
@@ -24,9 +24,19 @@ async function addImage(map: Map, name: string): Promise<void> {
   if (!map.hasImage(name)) map.addImage(name, bitmap, { pixelRatio: metrics.pixelRatio });
 }
 
-/** A north-up map with no style yet. */
-export function createWebMap(container: HTMLElement, { center, zoom }: View): Map {
-  const map = new Map({
+function mapIfWebGl(options: MapOptions): Map | null {
+  try {
+    return new Map(options);
+  } catch (error) {
+    if (!(error instanceof GPUInitializationError)) throw error;
+    console.error(error);
+    return null;
+  }
+}
+
+/** A north-up map with no style yet. Null in a browser without WebGL 2, where the rest of the app still works. */
+export function createWebMap(container: HTMLElement, { center, zoom }: View): Map | null {
+  const map = mapIfWebGl({
     container,
     center: toLngLat(center),
     zoom,
@@ -38,6 +48,7 @@ export function createWebMap(container: HTMLElement, { center, zoom }: View): Ma
     fadeDuration: 0,
     validateStyle: false,
   });
+  if (!map) return null;
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.setMissingStyleImageResolver((name) => addImage(map, name));
