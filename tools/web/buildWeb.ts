@@ -1,24 +1,15 @@
-import { execFileSync } from 'node:child_process';
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { generateSW } from 'workbox-build';
 
-export const WEB_DIR = path.resolve('dist/web');
+import { runTool } from '../run/runTool';
+import { webFingerprint } from './fingerprint';
+import { WEB_DIR } from './webDir';
 
-/** Exports the app for browsers, with MapLibre's worker and a service worker that lets it reload offline. */
-export async function buildWeb(): Promise<void> {
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', WEB_DIR],
-    {
-      stdio: 'inherit',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
-  copyFileSync(
-    'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
-    path.join(WEB_DIR, 'maplibre-gl-worker.mjs'),
-  );
+const STAMP = `${WEB_DIR}.fingerprint`;
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
+
+async function writeServiceWorker(): Promise<void> {
+  const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: WEB_DIR,
     globPatterns: ['**/*'],
@@ -32,4 +23,22 @@ export async function buildWeb(): Promise<void> {
     skipWaiting: true,
     clientsClaim: true,
   });
+}
+
+/**
+ * Exports the app for browsers, with MapLibre's worker and a service worker that lets it reload offline.
+ * It does nothing when the last export had the same inputs. The map's assets must be built first.
+ */
+export async function buildWeb(env: NodeJS.ProcessEnv): Promise<void> {
+  const fingerprint = webFingerprint('.', env);
+  if (existsSync(WEB_DIR) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint) {
+    console.log('The web app is up to date.');
+    return;
+  }
+  rmSync(STAMP, { force: true });
+  // Expo must not read `.env` again: the settings are those of `env`, which the fingerprint covers.
+  runTool('expo', ['export', '-p', 'web', '--output-dir', WEB_DIR], { env: { ...env, EXPO_NO_DOTENV: '1' } });
+  copyFileSync(path.join('node_modules/maplibre-gl/dist', MAP_WORKER), path.join(WEB_DIR, MAP_WORKER));
+  await writeServiceWorker();
+  writeFileSync(STAMP, fingerprint);
 }

@@ -1,3 +1,9 @@
+import { buildMapAssets } from '../mapAssets/buildMapAssets';
+import { withoutAppSettings } from '../run/appSettings';
+import { runMain } from '../run/runMain';
 import { buildWeb } from './buildWeb';
 
-void buildWeb();
+runMain(async () => {
+  buildMapAssets();
+  await buildWeb(process.argv.includes('--no-settings') ? withoutAppSettings(process.env) : process.env);
+});

@@ -1,0 +1,4 @@
+import { builtBundle } from '../find/bundle';
+import { runMain } from './runMain';
+
+runMain(builtBundle);
