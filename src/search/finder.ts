@@ -38,7 +38,7 @@ export function createFinder(stations: readonly PricedStation[], gazetteer: Gaze
     motorways: (near) => modes.motorway().groups(near),
     search(target, options = {}) {
       const own = target.kind === 'point' ? [] : modes[target.kind]().stationsOf(target);
-      return collectResult(target, own, options, stations, radius());
+      return collectResult(target, own, options, radius());
     },
   };
 }

@@ -1,10 +1,10 @@
 import { keepShown } from '../domain/filters';
 import type { StationFilter } from '../domain/filters';
-import { distanceKm } from '../domain/geo';
+import { distanceKm, EARTH_RADIUS_KM } from '../domain/geo';
 import type { LatLon } from '../domain/geo';
 import type { PricedStation } from '../domain/station';
+import { minBy } from './collections';
 import type { RadiusIndex } from './radius';
-import { closestTo } from './ranking';
 import type { Hit, SearchOptions, SearchResult, SearchTarget } from './types';
 
 export const DEFAULT_RADIUS_KM = 25;
@@ -33,12 +33,25 @@ function byDistance(a: Hit, b: Hit): number {
   return a.distanceKm - b.distanceKm || (a.station.id < b.station.id ? -1 : 1);
 }
 
+/** Widens the circle until it holds a station that passes the filter. */
+function nearestShown(
+  origin: LatLon,
+  emptyKm: number,
+  filter: StationFilter,
+  within: RadiusIndex,
+): Hit | null {
+  for (let km = 2 * Math.max(emptyKm, DEFAULT_RADIUS_KM); ; km *= 2) {
+    const shown = within(origin, km).filter(({ station }) => filter(station) === 'shown');
+    if (shown.length > 0) return minBy(shown, (hit) => hit.distanceKm);
+    if (km > Math.PI * EARTH_RADIUS_KM) return null;
+  }
+}
+
 /** Lists the target's `own` stations and those around it, filtered and sorted by distance. */
 export function collectResult(
   target: SearchTarget,
   own: readonly PricedStation[],
   options: SearchOptions,
-  stations: readonly PricedStation[],
   within: RadiusIndex,
 ): SearchResult {
   const { filter = showAll } = options;
@@ -59,8 +72,7 @@ export function collectResult(
     ? list(around.filter((hit) => !ownSet.has(hit.station)).map((hit) => measure(hit.station)))
     : [];
 
-  const shown =
-    first.length + nearby.length > 0 ? [] : stations.filter((station) => filter(station) === 'shown');
-  const nearest = shown.length > 0 ? measure(closestTo(origin, shown)) : null;
+  const isEmpty = first.length + nearby.length === 0;
+  const nearest = isEmpty ? nearestShown(origin, radiusKm ?? 0, filter, within) : null;
   return { center, origin, radiusKm, own: hasOwn, stations: first, nearby, hidden, nearest };
 }

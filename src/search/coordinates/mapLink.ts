@@ -9,7 +9,7 @@ const DECIMAL_PAIR = '(-?\\d{1,3}\\.\\d+),\\s*(-?\\d{1,3}\\.\\d+)';
 const PATTERNS = [
   `.*!3d${NUMBER}!4d${NUMBER}`,
   `^(?=.*[?&]mlat=${NUMBER})(?=.*[?&]mlon=${NUMBER})`,
-  `[?&:](?:q|query|daddr|destination|coordinate|to|pin|marker)=(?:loc:|ll\\.)?\\s*${PAIR}`,
+  `[?&:](?:q|query|daddr|destination|coordinate|to|pin|marker)=(?!\\d+, ?\\d+ [a-z])(?:loc:|ll\\.)?\\s*${PAIR}`,
   `[?&]route=[^&]*;${PAIR}`,
   `/(?:place|search|dir)(?:/[^@]*)?/${DECIMAL_PAIR}`,
   `[?&](?:ll|latlng)=${PAIR}`,

@@ -25,10 +25,13 @@ const LABELS: [RegExp, Axis][] = [
 ];
 const UNITS = ['°', "'", '"'];
 const PIECE = /[-+]? ?\.?\d(?:[\d.]|,(?=[-+]?\d)[-+]?)*|\p{L}+\.?|\S/gu;
+/** With no N or S beside it, the `e` of `4.5e1` is not east. */
+const EXPONENT = /^[^ns]*\de[-+]?\d[^ns]*$/i;
 const NUMBER = /^[-+]?(\d+\.?\d*|\.\d+)$/;
 
 function tidy(text: string): string {
   return text
+    .replace(/"(\p{L}{3,})"|\.\s*$/gu, '$1')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
@@ -58,6 +61,7 @@ function wordToken(word: string): Token | null {
 }
 
 export function tokenize(text: string): Token[] | PositionProblem {
+  if (EXPONENT.test(text)) return 'notANumber';
   const tokens: Token[] = [];
   for (const match of tidy(text).match(PIECE) ?? []) {
     const piece = match.trim();

@@ -27,7 +27,12 @@ interface Candidate {
 const CLOSE_KM = 100;
 const TOWN_KM = 50;
 /** An area does not prove that the code exists, so it must be several times closer than a station to win. */
-const UNPROVEN_COST = 2;
+const UNPROVEN_COST = 2.5;
+/** Of codes with no station, those in countries with many stations are a little likelier. */
+const COUNTRY_WEIGHT = 0.2;
+/** `00-950` is written the Polish way, and so is less likely to be Finnish. */
+const SPACING_POINTS = 3;
+const MAX_AHEAD = 3;
 /** Puts the readings that leave words unexplained below all others. */
 const UNKNOWN_TOWN_COST = 1000;
 /** Three digits are a whole code only in Iceland and the Faroes, and five are rarely part of a longer one. */
@@ -76,6 +81,7 @@ export function createPostalIndex(
     addTo(byKey, key, station);
   }
   const { keys, refs } = buildKeyIndex(refsByCode);
+  const perCountry = groupBy(stations, (station) => station.countryCode);
 
   /** The codes of stations that equal the typed one or start with it. */
   function withStations(code: string, { near, country }: Scope): Candidate[] {
@@ -99,7 +105,7 @@ export function createPostalIndex(
     const { near } = scope;
     const isClose = (points: readonly LatLon[]): boolean => !!near && kmToClosest(near, points) < CLOSE_KM;
     const seemsPartial = USUALLY_PARTIAL.test(code) || others.some((other) => isClose(other.stations));
-    return (scope.country ? [scope.country] : COUNTRY_CODES).flatMap((country) => {
+    const found = (scope.country ? [scope.country] : COUNTRY_CODES).flatMap((country): Candidate[] => {
       // A British, Irish or Maltese area is a name that people use by itself.
       const usable = isWholeCode(code, country) || (/^[A-Z]/.test(code) && areaOf(code, country) === code);
       if (!usable || byKey.has(keyOf(country, code))) return [];
@@ -107,9 +113,16 @@ export function createPostalIndex(
       const place = exact ?? postal.area(country, areaOf(code, country));
       if (!place) return [];
       const match = seemsPartial && !isClose([place]) ? MATCH.inner : MATCH.exact;
-      const score = match + distanceScore(kmToClosest(near, [place])) - (exact ? 0 : UNPROVEN_COST);
-      return { code, country, stations: [], place, isArea: !exact, score };
+      const likelihood =
+        COUNTRY_WEIGHT * stationScore(perCountry.get(country)?.length ?? 0) - (exact ? 0 : UNPROVEN_COST);
+      const score = match + likelihood + distanceScore(kmToClosest(near, [place]));
+      return [{ code, country, stations: [], place, isArea: !exact, score }];
     });
+    if (!others.some((other) => other.code !== code)) return found;
+    // A dozen countries have four digits, and must not push the longer codes out of the list.
+    return best(found, Infinity).map((c, at) =>
+      at < MAX_AHEAD ? c : { ...c, score: c.score + MATCH.inner },
+    );
   }
 
   function read({ code, country, town }: PostalReading, outer: Scope): Candidate[] {
@@ -133,6 +146,11 @@ export function createPostalIndex(
   return {
     suggest(text, scope) {
       const found = postalReadings(text, countries).flatMap((reading) => read(reading, scope));
+      for (const candidate of found) {
+        const written = formatCode(candidate.code, candidate.country);
+        if (written !== candidate.code && text.toUpperCase().includes(written))
+          candidate.score += SPACING_POINTS;
+      }
       const explained = found.filter(({ score }) => score > -UNKNOWN_TOWN_COST);
       const ranked = best(explained.length > 0 ? explained : found, Infinity);
       const distinct = [...groupBy(ranked, ({ country, code }) => country + code).values()].map(

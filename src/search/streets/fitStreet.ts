@@ -1,4 +1,5 @@
 import { MATCH } from '../ranking';
+import { meaningOf } from './streetTable';
 import type { Street } from './streetTable';
 import { identifies } from './streetWords';
 import type { StreetWord } from './streetWords';
@@ -13,7 +14,11 @@ export interface StreetFit {
 /** `Viale Europa` goes before any `Via Europa`, however close that is. */
 const OTHER_KIND_COST = 12;
 const MISSING_KIND_COST = 1;
+/** Lists a town's other streets below those that have the town's name. */
+const NO_NAME_COST = 35;
 const SMALL_WORD_POINTS = 0.5;
+/** An address typed in full, with its kilometre or remark, beats reading its last words as a town. */
+const WHOLE_ADDRESS_POINTS = 20;
 
 /** Weighs the typed words outside `skipFrom..skipTo`, which name the town. Null when the street lacks one. */
 export function fitStreet(
@@ -23,38 +28,50 @@ export function fitStreet(
   skipFrom = 0,
   skipTo = 0,
 ): StreetFit | null {
+  const isTown = (at: number): boolean => at >= skipFrom && at < skipTo;
   let match: number = MATCH.exact;
   let points = 0;
   let spelled = 0;
+  let kinds = 0;
   let named = false;
   let strays = false;
   for (let at = 0; at < words.length; at++) {
-    if (at >= skipFrom && at < skipTo) continue;
+    if (isTown(at)) continue;
     const word = words[at];
-    const hit = hits[at];
+    const hit = isTown(hits[at]?.joinedTo ?? at) ? undefined : hits[at];
     if (identifies(word) && !hit) {
       // `Guglielmo Marconi` is stored as `G. Marconi`.
-      const isInitial = word.role === 'name' && hits[at + 1] && street.meanings.has(word.text[0]);
-      if (!isInitial || (at + 1 >= skipFrom && at + 1 < skipTo)) return null;
+      const isInitial = word.role === 'name' && hits[at + 1] && street.meanings.includes(word.text[0]);
+      if (!isInitial || isTown(at + 1)) return null;
       match = Math.min(match, MATCH.prefix);
     } else if (hit && (identifies(word) || hit.bits)) {
-      match = Math.min(match, hit.match);
+      // A word from a remark, such as `dir. Modena`, is weaker than one from the name.
+      match = Math.min(match, hit.match, hit.bits ? MATCH.exact : MATCH.inner);
       spelled |= hit.bits;
       named = true;
-      if (word.role === 'kind') points += SMALL_WORD_POINTS;
-    } else if (street.meanings.has(word.meaning)) {
-      points += SMALL_WORD_POINTS;
+      if (word.role === 'kind' && street.meanings.includes(word.meaning)) kinds++;
+    } else if (street.meanings.includes(word.meaning)) {
+      if (word.role === 'kind') kinds++;
+      else points += SMALL_WORD_POINTS;
     } else {
       strays ||= !hit;
       if (word.role === 'kind') points -= street.kinds.length > 0 ? OTHER_KIND_COST : MISSING_KIND_COST;
     }
   }
-  if (!named && strays) return null;
-  if ((spelled & street.nameBits) !== street.nameBits) {
-    match = Math.min(match, spelled & 1 ? MATCH.prefix : MATCH.inner);
-    points -= named ? SMALL_WORD_POINTS : 3 * OTHER_KIND_COST;
-  } else if (!named && points === 0) {
-    match = MATCH.inner;
+  if (street.addresses.length > 0) {
+    const typed = meaningOf(words.filter((_, at) => !isTown(at)));
+    if (street.addresses.includes(typed)) return { match: MATCH.exact, points: WHOLE_ADDRESS_POINTS };
   }
+  const untypedKinds = Math.max(0, street.kinds.length - kinds);
+  points -= untypedKinds * SMALL_WORD_POINTS;
+  if (!named) {
+    // Only a street with no name of its own, such as `Strada Statale`, is spelled by small words alone.
+    const isSpelled =
+      street.nameBits === 0 && untypedKinds === 0 && (kinds > 0 ? points >= 0 : !strays && points > 0);
+    if (isSpelled) return { match, points };
+    return strays ? null : { match: MATCH.inner, points: points - NO_NAME_COST };
+  }
+  if ((spelled & street.nameBits) !== street.nameBits)
+    match = Math.min(match, spelled & 1 ? MATCH.prefix : MATCH.inner);
   return { match, points };
 }

@@ -23,6 +23,8 @@ interface Candidate {
   street: Street;
   match: number;
   score: number;
+  /** The words that were read as the town. */
+  span?: TownSpan;
 }
 
 /** More words than any address has. */
@@ -31,8 +33,21 @@ const TOWN_POINTS = 15;
 /** In `via roma milano` the town is Milano: a word right after `via` is rather the street's. */
 const TOWN_AFTER_KIND_COST = 8;
 const WHOLE_ROAD_POINTS = 10;
+const SAME_STREET_KM = 2;
 /** A province after a town, as in `Modena (MO)`. */
 const PROVINCE = /\(\s*[a-z]{2}\s*\)/gi;
+
+/** The best streets. Once the text is read as naming a town, other readings go, as do repeats of one list. */
+function shortlist(found: Candidate[], limit: number): Candidate[] {
+  const ranked = best(found, 2 * limit);
+  const { span } = ranked[0];
+  const repeats = (a: Street, b: Street): boolean =>
+    a.stations.length === b.stations.length && a.stations.every((station, at) => station === b.stations[at]);
+  return ranked
+    .filter((candidate) => !span || candidate.span === span)
+    .filter(({ street }, at, all) => all.findIndex((other) => repeats(other.street, street)) === at)
+    .slice(0, limit);
+}
 
 export function createStreetIndex(
   stations: readonly PricedStation[],
@@ -53,8 +68,7 @@ export function createStreetIndex(
   }
 
   function townPoints(words: readonly StreetWord[], { from }: TownSpan): number {
-    const followsKind = words[from - 1]?.role === 'kind' && !words.slice(0, from).some(identifies);
-    return TOWN_POINTS - (followsKind ? TOWN_AFTER_KIND_COST : 0);
+    return TOWN_POINTS - (words[from - 1]?.role === 'kind' ? TOWN_AFTER_KIND_COST : 0);
   }
 
   function match(text: string, { near, country }: Scope, withTypos: boolean): Candidate[] {
@@ -75,17 +89,18 @@ export function createStreetIndex(
       const street = table.streets[at];
       if (country && street.stations[0].countryCode !== country) return;
       let fit: StreetFit | null = wordHits.length > 0 ? fitStreet(street, words, wordHits) : null;
+      let used: TownSpan | undefined;
       for (const span of spans) {
         const rest = fitStreet(street, words, wordHits, span.from, span.to);
         const town = rest ? townMatch(street, span) : undefined;
         if (!rest || town === undefined) continue;
         const inTown = { match: Math.min(rest.match, town), points: rest.points + townPoints(words, span) };
-        if (!fit || inTown.match + inTown.points > fit.match + fit.points) fit = inTown;
+        if (!fit || inTown.match + inTown.points > fit.match + fit.points) [fit, used] = [inTown, span];
       }
       if (!fit) return;
       const standing = street.wholeRoad ? WHOLE_ROAD_POINTS : stationScore(street.stations.length);
       const score = fit.match + fit.points + standing + distanceScore(kmToClosest(near, street.stations));
-      found.push({ street, match: fit.match, score });
+      found.push({ street, match: fit.match, score, span: used });
     });
     return found;
   }
@@ -127,11 +142,18 @@ export function createStreetIndex(
         for (const [reading, narrowed] of all) {
           const found = match(reading, narrowed, withTypos);
           if (found.length > 0)
-            return best(found, scope.limit).map((candidate) => describe(candidate, scope));
+            return shortlist(found, scope.limit).map((candidate) => describe(candidate, scope));
         }
       }
       return [];
     },
-    stationsOf: ({ key }) => table.byKey.get(key)?.stations ?? [],
+    stationsOf(suggestion) {
+      const street = table.byKey.get(suggestion.key);
+      if (street) return street.stations;
+      // A town that only stations name gets another key when they change.
+      const isSame = (other: Street): boolean =>
+        other.label === suggestion.label && kmToClosest(suggestion, other.stations) < SAME_STREET_KM;
+      return table.streets.find(isSame)?.stations ?? [];
+    },
   };
 }

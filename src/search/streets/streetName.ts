@@ -10,13 +10,10 @@ export function streetName(street: string): string {
   const text = street.trim().replace(LEADING_NUMBER, '');
   for (const tail of text.matchAll(TAIL)) {
     const name = text.slice(0, tail.index);
-    const words = streetWords(name);
-    if (!words.some(identifies)) continue;
+    if (!streetWords(name).some(identifies)) continue;
     // A road's number is part of the name, as in `Via Emilia SS 9`.
-    const next = streetWords(text.slice(0, tail.index + tail[0].length));
-    if (next.length === words.length && next[next.length - 1].role === 'road' && /\d$/.test(tail[0]))
-      continue;
-    return name.replace(TRAILING_MARKS, '');
+    if (/\d$/.test(tail[0]) && streetWords(name + tail[0]).pop()?.role === 'road') continue;
+    return tail[0].startsWith('.') ? `${name}.` : name.replace(TRAILING_MARKS, '');
   }
   return text;
 }

@@ -1,16 +1,18 @@
 import type { PricedStation } from '../../domain/station';
-import { addTo } from '../collections';
+import { addTo, remembered } from '../collections';
 import { spellings } from '../text/fold';
 import { buildKeyIndex } from '../text/keyIndex';
 import type { KeyIndex } from '../text/keyIndex';
+import { placeKey } from '../towns/places';
 import type { Places } from '../towns/places';
-import { localNameOf } from '../towns/townTable';
+import { COMPASS_ENDING } from './streetTypes';
 import { streetName } from './streetName';
 import { identifies, streetWords } from './streetWords';
 import type { StreetWord } from './streetWords';
 
 /** A street within one town, or a national road as a whole. */
 export interface Street {
+  position: number;
   key: string;
   label: string;
   /** The town's row among the places; undefined for a whole road, or where the town is unknown. */
@@ -20,9 +22,11 @@ export interface Street {
   /** A bit for each word that identifies the street. */
   nameBits: number;
   /** The meanings of all words in its stations' addresses. */
-  meanings: Set<string>;
+  meanings: string[];
   /** The kinds of street that its name holds. */
   kinds: string[];
+  /** `meaningOf` each address that says more than the name and a house number. */
+  addresses: string[];
 }
 
 export interface StreetTable {
@@ -40,67 +44,102 @@ const NATIONAL_ROAD = /^(ss|n|rn|dn|dk)\d/;
 /** Italy's ministry writes a state road as `16 Adriatica, Km. 12`. */
 const BARE_STATE_ROAD = /^\d{1,3} \D+, km/i;
 
-/** Every word that identifies a street and every run of neighbours joined, with the name's words in each. */
-function addKeys(keys: Map<string, number>, words: readonly StreetWord[], isName: boolean): void {
-  let count = 0;
-  const bits = words.map((word) => (isName && identifies(word) && count < NAME_BITS ? 1 << count++ : 0));
-  for (let from = 0; from < words.length; from++) {
-    let key = '';
-    let spelled = 0;
-    for (let to = from; to < words.length && to < from + (isName ? MAX_JOINED_WORDS : 1); to++) {
-      const word = words[to];
-      key += word.role === 'kind' && to > from ? word.meaning : word.text;
-      spelled |= bits[to];
-      if (to === from || spelled) keys.set(key, (keys.get(key) ?? 0) | spelled);
+/** A name's words, and its keys: every word and every run of neighbours joined, each with the bits it spells. */
+function nameOf(label: string): { words: StreetWord[]; keys: Map<string, number> } {
+  const spelled = spellings(label).map(streetWords);
+  const keys = new Map<string, number>();
+  for (const words of spelled) {
+    let count = 0;
+    const bitOf = words.map((word) => (identifies(word) && count < NAME_BITS ? 1 << count++ : 0));
+    for (let from = 0; from < words.length; from++) {
+      let key = '';
+      let bits = 0;
+      for (let to = from; to < Math.min(words.length, from + MAX_JOINED_WORDS); to++) {
+        key += to > from && words[to].role === 'kind' ? words[to].meaning : words[to].text;
+        bits |= bitOf[to];
+        if (to === from || bits) keys.set(key, (keys.get(key) ?? 0) | bits);
+      }
     }
   }
+  return { words: spelled[0], keys };
+}
+
+/** The same for every way to write an address. */
+export function meaningOf(words: readonly StreetWord[]): string {
+  let meaning = '';
+  for (const word of words) if (word.role !== 'filler') meaning += word.meaning;
+  return meaning;
 }
 
 export function buildStreetTable(stations: readonly PricedStation[], places: Places): StreetTable {
   const byKey = new Map<string, Street>();
-  const keysOf = new Map<Street, Map<string, number>>();
+  const byTown = new Map<number, number[]>();
+  const refsByKey = new Map<string, number[]>();
+  const readName = remembered(nameOf);
+  const townKey = remembered((town: number) => placeKey(places, town));
 
-  function add(station: PricedStation, label: string, address: string, wholeRoad: boolean): StreetWord[] {
-    const words = streetWords(label);
+  function addKey(key: string, { position }: Street, bits: number): void {
+    addTo(refsByKey, key, (position << NAME_BITS) | bits);
+  }
+
+  function streetFor(station: PricedStation, label: string, words: StreetWord[], wholeRoad: boolean): Street {
     const town = wholeRoad ? undefined : places.rowOf.get(station);
-    const where =
-      town === undefined ? station.id : `${localNameOf(places, town)}:${Math.round(places.lat[town] / 100)}`;
-    const named = words.filter((word) => word.role !== 'filler').map((word) => word.meaning);
-    const key = `street:${station.countryCode}:${wholeRoad ? '' : where}:${named.join('')}`;
+    const where = town === undefined ? station.id : townKey(town);
+    const key = `street:${wholeRoad ? station.countryCode : where}:${meaningOf(words)}`;
     let street = byKey.get(key);
     if (!street) {
       const nameBits = (1 << Math.min(NAME_BITS, words.filter(identifies).length)) - 1;
       const kinds = words.filter((word) => word.role === 'kind').map((word) => word.meaning);
-      street = { key, label, town, wholeRoad, stations: [], nameBits, meanings: new Set(), kinds };
+      street = {
+        position: byKey.size,
+        key,
+        label,
+        town,
+        wholeRoad,
+        stations: [],
+        nameBits,
+        kinds,
+        meanings: [],
+        addresses: [],
+      };
       byKey.set(key, street);
-      keysOf.set(street, new Map());
+      if (town !== undefined) addTo(byTown, town, street.position);
     }
-    const keys = keysOf.get(street) as Map<string, number>;
-    const all = address === label ? words : streetWords(address);
-    if (!street.stations.includes(station)) street.stations.push(station);
-    addKeys(keys, words, true);
-    for (const other of spellings(label).slice(1)) addKeys(keys, streetWords(other), true);
-    addKeys(keys, all.filter(identifies), false);
-    for (const word of all) street.meanings.add(word.meaning);
-    return all;
+    if (street.stations[street.stations.length - 1] !== station) street.stations.push(station);
+    return street;
+  }
+
+  /** `rest` holds the other words of the station's address, which find the street but need not be typed. */
+  function add(station: PricedStation, label: string, rest: StreetWord[], wholeRoad = false): Street {
+    const { words, keys } = readName(label);
+    const street = streetFor(station, label, words, wholeRoad);
+    keys.forEach((bits, key) => addKey(key, street, bits));
+    for (const word of rest) if (identifies(word) && !keys.has(word.text)) addKey(word.text, street, 0);
+    street.meanings = [
+      ...new Set(street.meanings.concat((rest.length > 0 ? rest : words).map((word) => word.meaning))),
+    ];
+    return street;
   }
 
   for (const station of stations) {
     const isStateRoad = station.countryCode === 'IT' && BARE_STATE_ROAD.test(station.street);
     const address = isStateRoad ? `SS ${station.street}` : station.street;
-    const label = address && streetName(address);
-    if (!label) continue;
-    for (const { role, text } of add(station, label, address, false)) {
-      if (role === 'road' && NATIONAL_ROAD.test(text)) add(station, text.toUpperCase(), text, true);
+    const words = streetWords(address);
+    if (words.length === 0) continue;
+    const label = streetName(address);
+    const street = add(station, label, words);
+    if (
+      words.some((word) => word.text === 'km') ||
+      words.filter(identifies).length > Math.log2(street.nameBits + 1)
+    ) {
+      street.addresses.push(meaningOf(words), meaningOf(isStateRoad ? streetWords(station.street) : words));
+    }
+    const whole = label.replace(COMPASS_ENDING, '');
+    if (whole !== label && streetWords(whole).some(identifies)) add(station, whole, []);
+    for (const { role, text } of words) {
+      if (role === 'road' && NATIONAL_ROAD.test(text)) add(station, text.toUpperCase(), [], true);
     }
   }
 
-  const streets = [...byKey.values()];
-  const refsByKey = new Map<string, number[]>();
-  const byTown = new Map<number, number[]>();
-  streets.forEach((street, at) => {
-    keysOf.get(street)?.forEach((bits, key) => addTo(refsByKey, key, (at << NAME_BITS) | bits));
-    if (street.town !== undefined) addTo(byTown, street.town, at);
-  });
-  return { streets, index: buildKeyIndex(refsByKey), byKey, byTown };
+  return { streets: [...byKey.values()], index: buildKeyIndex(refsByKey), byKey, byTown };
 }

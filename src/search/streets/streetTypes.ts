@@ -1,3 +1,5 @@
+import { wordSet } from '../text/smallWords';
+
 /**
  * Words for kinds of street, folded. The words of a line count as the same, across languages too, since one
  * abbreviation serves several: `pl` is Platz, plaza, place and plac.
@@ -66,3 +68,14 @@ export const JOINED_KIND =
 
 /** What comes before the number of a numbered road. */
 export const ROAD_LETTERS = /^(ss|sp|sr|ap|rn|dn|dk|[abdemn])$/;
+
+/** A number before a month is part of a name, as in `Via 25 Aprile`. */
+export const MONTHS = wordSet(`
+  gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre
+  janvier fevrier mars avril mai juin juillet aout septembre octobre decembre
+  enero febrero abril mayo junio julio septiembre octubre noviembre diciembre
+  marz april juni juli oktober november maja maje kvetna rijna listopadu listopada
+`);
+
+/** A long street is named by its parts, as in `Via Emilia Est`. */
+export const COMPASS_ENDING = /\s(?:nord|sud|est|ovest|norte|sur|este|oeste|ouest|north|south|east|west)$/i;

@@ -10,6 +10,8 @@ import type { StreetWord } from './streetWords';
 export interface WordHit {
   match: number;
   bits: number;
+  /** The position of the typed word that this one matches only together with. */
+  joinedTo?: number;
 }
 
 /** By the street's position, the hit of each typed word. */
@@ -32,7 +34,8 @@ export function findWordHits(
       if (!list) hits.set(street, (list = []));
       for (let at = first; at <= last; at++) {
         const held = list[at];
-        if (!held || match > held.match) list[at] = { match, bits };
+        if (!held || match > held.match)
+          list[at] = { match, bits, joinedTo: first === last ? undefined : first + last - at };
         // Of several keys that start alike, the one with the earliest word says most.
         else if (match === held.match) held.bits |= match === MATCH.exact ? bits : bits & -bits;
       }
@@ -51,8 +54,8 @@ export function findWordHits(
     }
   }
 
+  words.forEach((word, at) => needed[at] && lookUp(word.text, at, at));
   words.forEach((word, at) => {
-    if (needed[at]) lookUp(word.text, at, at);
     const next = words[at + 1];
     if (!next || !(identifies(word) || identifies(next))) return;
     // Typos are counted by the length of what was typed as one word.

@@ -1,6 +1,7 @@
 export type LetterTable = Record<string, string>;
 
-function table(pairs: string): LetterTable {
+/** Reads pairs such as `ß=ss`, apart by white space. */
+export function letterTable(pairs: string): LetterTable {
   return Object.fromEntries(
     pairs
       .trim()
@@ -10,7 +11,7 @@ function table(pairs: string): LetterTable {
 }
 
 /** Lower-case letters that Unicode decomposition does not bring to a–z. */
-export const PLAIN_LETTERS = table(`
+export const PLAIN_LETTERS = letterTable(`
   ß=ss ł=l ø=o đ=d ı=i æ=ae œ=oe ð=d þ=th ħ=h ŧ=t ŋ=n ə=e ʼ= ʻ= ʹ=
   α=a β=v γ=g δ=d ε=e ζ=z η=i θ=th ι=i κ=k λ=l μ=m ν=n ξ=x ο=o π=p ρ=r σ=s ς=s τ=t υ=y φ=f χ=ch ψ=ps ω=o
   ου=ou αυ=av ευ=ev
@@ -23,11 +24,11 @@ export const PLAIN_LETTERS = table(`
 /** Other habits of writing a letter without its own key. Each is applied to a whole text. */
 export const OTHER_HABITS = [
   // German and Nordic digraphs, Greek by sound, and Ukrainian.
-  table(`
+  letterTable(`
     ä=ae ö=oe ü=ue ø=oe å=aa æ=a đ=dj
     χ=h υ=i φ=ph
     г=h и=y х=kh щ=shch я=ia ю=iu є=ie ъ=u
   `),
   // The Latin alphabet of Serbian and Macedonian, without its accents.
-  table('ж=z ц=c ч=c ш=s ђ=d'),
+  letterTable('ж=z ц=c ч=c ш=s ђ=d'),
 ];

@@ -19,3 +19,6 @@ export const CONNECTIVES = new Set([
 export const SAINTS = wordSet(`
   s st ste sta sto sv saint sainte san sankt sant santa santo sao sint sveti sveta svaty
 `);
+
+/** Words for "town" or "village" that addresses put before its name. */
+export const TOWN_TITLES = wordSet('g gr grad m mun oras s selo smt sat stadt gemeinde comune');

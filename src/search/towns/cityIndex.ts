@@ -4,44 +4,36 @@ import type { Gazetteer } from '../gazetteer';
 import type { ModeIndex, Scope } from '../modeIndex';
 import { MATCH } from '../ranking';
 import type { Suggestion } from '../suggestion';
-import { foldKey, isAscii } from '../text/fold';
+import { isAscii } from '../text/fold';
 import { cityReadings } from './cityReadings';
 import { SAME_NAME_KM } from './linkTown';
 import { TownMatcher } from './matchTowns';
-import { nearestTown } from './nearestTown';
+import { markNamesakes } from './namesakes';
+import { placeKey } from './places';
 import type { Places } from './places';
 import type { TownMatch } from './shortlist';
-import { countryOf, localNameOf, nameOfRef, namesOf, pointOf, populationOf } from './townTable';
+import { countryOf, nameOfRef, namesOf, pointOf, populationOf } from './townTable';
 
-/** A namesake is told apart by the closest town that is at least this large, and twice its own size. */
-const LANDMARK_POPULATION = 20_000;
-const LANDMARK_KM = 100;
-
-export function placeKey(places: Places, row: number): string {
-  const name = localNameOf(places, row);
-  return `city:${countryOf(places, row)}:${name}:${places.lat[row]},${places.lon[row]}`;
-}
+const NOT_LATIN = /[\u0370-\u052f\u10a0-\u10ff]/;
 
 export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex {
   function match(text: string, scope: Scope): TownMatch[] {
-    const matchers = cityReadings(text, gazetteer.countries)
-      .filter(({ country }) => !country || !scope.country || country === scope.country)
-      .map(
-        ({ name, country }) => new TownMatcher(places, name, { ...scope, country: country ?? scope.country }),
-      );
-
-    for (const matcher of matchers) {
-      const found = matcher.spelled();
-      if (found.length > 0) return found[0].match === MATCH.exact ? found : matcher.misspelled(1);
+    const open: TownMatcher[] = [];
+    for (const { name, country = scope.country, finished } of cityReadings(text, gazetteer.countries)) {
+      if (scope.country && country !== scope.country) continue;
+      const matcher = new TownMatcher(places, name, { ...scope, country });
+      const found = matcher.spelled(finished);
+      if (found[0]?.match === MATCH.exact) return found;
+      if (finished) continue;
+      if (found.length > 0) return matcher.misspelled(1);
+      open.push(matcher);
     }
-    for (const matcher of matchers) {
-      matcher.abbreviated();
-      const found = matcher.misspelled(1);
-      if (found.length > 0) return found;
-    }
-    for (const matcher of matchers) {
-      const found = matcher.misspelled(2);
-      if (found.length > 0) return found;
+    for (const typos of [1, 2]) {
+      for (const matcher of open) {
+        if (typos === 1) matcher.abbreviated();
+        const found = matcher.misspelled(typos);
+        if (found.length > 0) return found;
+      }
     }
     return [];
   }
@@ -50,7 +42,8 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
     const names = namesOf(places, row);
     // Many names fold alike, so accents and other scripts choose among them.
     const asTyped = isAscii(typed) ? undefined : names.find((name) => name.toLowerCase().startsWith(typed));
-    const label = asTyped ?? names[nameOfRef(ref)];
+    const matched = names[nameOfRef(ref)];
+    const label = asTyped ?? (NOT_LATIN.test(matched) && !NOT_LATIN.test(typed) ? names[0] : matched);
     const suggestion: Suggestion = {
       key: placeKey(places, row),
       kind: 'city',
@@ -64,21 +57,16 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
     return suggestion;
   }
 
-  function addLandmark(suggestion: Suggestion, row: number): void {
-    const population = Math.max(LANDMARK_POPULATION, 2 * populationOf(places, row));
-    const landmark = nearestTown(gazetteer.towns, suggestion, LANDMARK_KM, population);
-    if (landmark !== null) suggestion.nearTown = localNameOf(gazetteer.towns, landmark);
-  }
-
   return {
     suggest(text, scope) {
       const matches = match(text, scope);
       const typed = text.trim().normalize('NFC').toLowerCase();
       const suggestions = matches.map((found) => describe(found, typed));
-      const names = suggestions.map(({ countryCode, label }) => countryCode + foldKey(label));
-      names.forEach((name, i) => {
-        if (names.indexOf(name) !== names.lastIndexOf(name)) addLandmark(suggestions[i], matches[i].row);
-      });
+      markNamesakes(
+        suggestions,
+        matches.map(({ row }) => populationOf(places, row)),
+        gazetteer.towns,
+      );
       return suggestions;
     },
 

@@ -5,6 +5,8 @@ import { foldKey, foldWords } from '../text/fold';
 export interface CityReading {
   name: string;
   country?: string;
+  /** The name must be whole, since what follows it could as well be the rest of another name. */
+  finished?: boolean;
 }
 
 /** Where two letters after a town's name are its province or canton. */
@@ -35,9 +37,10 @@ export function cityReadings(typed: string, countries: CountryNames): CityReadin
   const words = foldWords(text);
   if (words.length < 2) return [whole];
   const named = trailingCountry(words, countries);
-  return [
-    whole,
+  const last = words[words.length - 1];
+  const shorter = [
     ...(named ? [{ name: words.slice(0, -named.length).join(' '), country: named.country }] : []),
-    ...inProvince(words.slice(0, -1).join(' '), words[words.length - 1]),
+    ...inProvince(words.slice(0, -1).join(' '), last),
   ];
+  return [whole, ...shorter.map((reading) => ({ ...reading, finished: last.length <= 2 }))];
 }

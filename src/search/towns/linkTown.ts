@@ -1,9 +1,8 @@
 import { distanceKm } from '../../domain/geo';
 import type { LatLon } from '../../domain/geo';
-import { minBy } from '../collections';
 import { foldKey, foldWords } from '../text/fold';
-import { keyRange } from '../text/keyIndex';
-import { CONNECTIVES, SAINTS } from '../text/smallWords';
+import { LAST, lowerBound } from '../text/keyIndex';
+import { CONNECTIVES, SAINTS, TOWN_TITLES } from '../text/smallWords';
 import { allowedTypos, corrections } from '../text/typos';
 import { INNER, OTHER_NAME, shortNames, wholeKeys } from './nameKeys';
 import { FACTS_COUNTRY_SHIFT, packCountry, pointOf, populationOf, REF_TOWN_SHIFT } from './townTable';
@@ -11,18 +10,16 @@ import type { TownTable } from './townTable';
 
 /** A station can lie this far from the centre of the municipality that it names. */
 export const SAME_NAME_KM = 40;
-/** A name that only resembles a town's must come from much closer. */
-const SIMILAR_NAME_KM = 8;
 
 /** How far a town's streets reach: 2 km for a village, 4.5 km for 100,000 people, 11 km for a million. */
 export function builtUpKm(towns: TownTable, town: number): number {
   return 1.5 + Math.sqrt(populationOf(towns, town)) / 105;
 }
 
-/** `Praha 4` gives `praha`, and `Berlin-Spandau` gives `berlin`: the longest first. */
-function leadingWords(name: string): string[] {
+/** The names within a name: `praha` in `Praha 4`, `berlin` in `Berlin-Spandau`, `sofiya` in `гр. София`. */
+function partsOf(name: string): string[] {
   const words = foldWords(name);
-  const keys: string[] = [];
+  const keys = words.length > 1 && TOWN_TITLES.has(words[0]) ? [words.slice(1).join('')] : [];
   for (let length = words.length - 1; length > 0; length--) {
     const last = words[length - 1];
     if (!SAINTS.has(last) && !CONNECTIVES.has(last)) keys.push(words.slice(0, length).join(''));
@@ -30,40 +27,58 @@ function leadingWords(name: string): string[] {
   return keys;
 }
 
-/** The ref of the town that a station's city names, however it is spelled; null when the table has none. */
-export function linkTown(
-  towns: TownTable,
-  name: string,
-  at: LatLon & { countryCode: string },
-): number | null {
-  const { keys, refs } = towns.index;
-  const country = packCountry(at.countryCode);
+type Site = LatLon & { countryCode: string };
 
-  function among(texts: Iterable<string>, km: number, partly = false): number | null {
-    const found: { ref: number; cost: number }[] = [];
-    for (const text of texts) {
-      const { start, exactEnd, end } = keyRange(keys, text);
-      for (let i = start; i < (partly ? end : exactEnd); i++) {
-        const ref = refs[i];
-        const town = ref >> REF_TOWN_SHIFT;
-        if (towns.facts[town] >> FACTS_COUNTRY_SHIFT !== country || (ref & INNER && !partly)) continue;
-        const distance = distanceKm(at, pointOf(towns, town));
-        const reach = builtUpKm(towns, town);
-        if (distance > km + reach) continue;
-        found.push({ ref, cost: (distance / reach + 1) * (ref & OTHER_NAME ? 2 : 1) });
+/** How far from its centre a town may be named: so many kilometres, and so many times the reach of its streets. */
+interface Leeway {
+  km: number;
+  reaches: number;
+  /** Also takes a name that only starts with the text, or holds it. */
+  partly?: boolean;
+}
+
+const SAME_NAME: Leeway = { km: SAME_NAME_KM, reaches: 5 };
+const NEARBY: Leeway = { km: 8, reaches: 1 };
+const WITHIN: Leeway = { km: 0, reaches: 1 };
+
+function closestNamed(towns: TownTable, texts: Iterable<string>, site: Site, leeway: Leeway): number | null {
+  const { keys, refs } = towns.index;
+  const country = packCountry(site.countryCode);
+  let closest: number | null = null;
+  let lowest = Infinity;
+  for (const text of texts) {
+    const stop = leeway.partly ? text + LAST : text;
+    for (let i = lowerBound(keys, text); keys[i] <= stop; i++) {
+      const ref = refs[i];
+      const town = ref >> REF_TOWN_SHIFT;
+      if (towns.facts[town] >> FACTS_COUNTRY_SHIFT !== country || (ref & INNER && !leeway.partly)) continue;
+      const distance = distanceKm(site, pointOf(towns, town));
+      const reach = builtUpKm(towns, town);
+      const cost = (distance / reach + 1) * (ref & OTHER_NAME ? 2 : 1);
+      if (cost < lowest && distance <= leeway.km + leeway.reaches * reach) {
+        lowest = cost;
+        closest = ref;
       }
     }
-    return found.length > 0 ? minBy(found, ({ cost }) => cost).ref : null;
   }
+  return closest;
+}
 
+/**
+ * The ref of the town that a station's city names, however it is spelled; null when the table has none. The less
+ * the names agree, the closer the town must be.
+ */
+export function linkTown(towns: TownTable, name: string, site: Site): number | null {
   const key = foldKey(name);
   if (!key) return null;
-  const mayDiffer = allowedTypos(key) > 0;
+  const named =
+    closestNamed(towns, [key], site, NEARBY) ??
+    closestNamed(towns, wholeKeys(name).keys(), site, SAME_NAME) ??
+    closestNamed(towns, shortNames(name).map(foldKey), site, NEARBY) ??
+    closestNamed(towns, partsOf(name), site, NEARBY);
+  if (named !== null || allowedTypos(key) === 0) return named;
   return (
-    among([key], SIMILAR_NAME_KM) ??
-    among(wholeKeys(name).keys(), SAME_NAME_KM) ??
-    among(shortNames(name).map(foldKey), SIMILAR_NAME_KM) ??
-    among(leadingWords(name), SIMILAR_NAME_KM) ??
-    (mayDiffer ? (among([key], 0, true) ?? among(corrections(keys, key, 1), 0)) : null)
+    closestNamed(towns, [key], site, { ...WITHIN, partly: true }) ??
+    closestNamed(towns, corrections(towns.index.keys, key, 1), site, WITHIN)
   );
 }

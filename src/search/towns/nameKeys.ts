@@ -5,6 +5,8 @@ import { CONNECTIVES, LOCATIVES, SAINTS } from '../text/smallWords';
 export const OTHER_NAME = 1;
 export const LOOSE = 2;
 export const INNER = 4;
+/** An other name that is also the main name of a sizeable town. */
+export const CONTESTED = 8;
 
 const ANY_SAINT = '$';
 

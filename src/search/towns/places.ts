@@ -6,10 +6,11 @@ import { foldKey } from '../text/fold';
 import { buildKeyIndex } from '../text/keyIndex';
 import type { KeyIndex } from '../text/keyIndex';
 import { builtUpKm, linkTown, SAME_NAME_KM } from './linkTown';
-import { allKeys, INNER, LOOSE, OTHER_NAME, wholeKeys } from './nameKeys';
+import { allKeys, wholeKeys } from './nameKeys';
 import {
+  countryOf,
+  localNameOf,
   MAX_NAMES,
-  namesOf,
   packFacts,
   packRef,
   pointOf,
@@ -27,6 +28,12 @@ export interface Places extends TownTable {
   stationScores: Float32Array;
   /** The row of a station's city, or else of the town that it is near. */
   rowOf: Map<PricedStation, number>;
+}
+
+/** Names a row alike in every build and on the backend. */
+export function placeKey(places: Places, row: number): string {
+  const name = localNameOf(places, row);
+  return `city:${countryOf(places, row)}:${name}:${places.lat[row]},${places.lon[row]}`;
 }
 
 const UNLISTED_POPULATION = 1000;
@@ -93,8 +100,9 @@ export function joinPlaces(towns: TownTable, stations: readonly PricedStation[])
     if (ref === null) continue;
     const row = ref >> REF_TOWN_SHIFT;
     for (const station of linked) rowOf.set(station, row);
-    const isMainName = !(ref & (OTHER_NAME | LOOSE | INNER)) && spells(name, namesOf(towns, row));
-    if (!isMainName) addSpelling(row, name);
+    const local = localNameOf(towns, row);
+    // The listed spelling has the accents right, so a station's own is added only when it folds otherwise.
+    if (name !== local && !wholeKeys(local).has(foldKey(name))) addSpelling(row, name);
   }
   unlisted.forEach((members, i) => {
     const row = towns.names.length + i;
@@ -126,13 +134,6 @@ export function joinPlaces(towns: TownTable, stations: readonly PricedStation[])
   const stationScores = new Float32Array(names.length);
   own.forEach((members, row) => (stationScores[row] = stationScore(members.length)));
   return { ...table, indexes: [towns.index, buildKeyIndex(refsByKey)], stations: own, stationScores, rowOf };
-}
-
-function spells(name: string, names: readonly string[]): boolean {
-  const mainNames = names.slice(0, 2);
-  if (mainNames.includes(name)) return true;
-  const key = foldKey(name);
-  return mainNames.some((main) => wholeKeys(main).has(key));
 }
 
 /** A station with no city counts for the town that it is near only when it lies among that town's streets. */

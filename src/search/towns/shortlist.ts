@@ -1,7 +1,7 @@
 import { RADIANS } from '../../domain/geo';
 import type { Scope } from '../modeIndex';
 import { distanceScore, MATCH } from '../ranking';
-import { INNER, LOOSE, OTHER_NAME } from './nameKeys';
+import { CONTESTED, INNER, LOOSE, OTHER_NAME } from './nameKeys';
 import type { Places } from './places';
 import {
   FACTS_COUNTRY_SHIFT,
@@ -22,7 +22,9 @@ export interface TownMatch {
 }
 
 const LOOSE_COST = 0.3;
-const OTHER_NAME_COST = 0.7;
+const OTHER_NAME_COST = 1;
+/** `Bienne` is rather the Swiss town than Vienna, whatever their sizes. */
+const CONTESTED_COST = 3.5;
 /** A large city has so many foreign names that one of them starts with almost anything. */
 const OTHER_NAME_GUESS_COST = 2;
 
@@ -53,7 +55,7 @@ export class Shortlist {
     const y = near ? near.lat * UNITS_PER_DEGREE : 0;
     const x = near ? near.lon * UNITS_PER_DEGREE : 0;
     const narrowing = near ? Math.cos(near.lat * RADIANS) : 0;
-    const innerMatch = match > MATCH.inner ? MATCH.inner : MATCH.typoInPrefix;
+    const innerMatch = match >= MATCH.inner ? MATCH.inner : MATCH.typoInPrefix;
     const isWhole = match === MATCH.exact || match === MATCH.typo;
     const otherNameCost = isWhole ? OTHER_NAME_COST : OTHER_NAME_GUESS_COST;
     const townShift = REF_TOWN_SHIFT;
@@ -67,7 +69,7 @@ export class Shortlist {
       if (country !== 0 && facts[row] >> FACTS_COUNTRY_SHIFT !== country) continue;
       const kind = ref & INNER ? innerMatch : match;
       let score = kind + size / SIZE_PER_DECADE + stationScores[row];
-      if (ref & OTHER_NAME) score -= otherNameCost;
+      if (ref & OTHER_NAME) score -= ref & CONTESTED ? CONTESTED_COST : otherNameCost;
       if (loose || ref & LOOSE) score -= LOOSE_COST;
       if (score <= this.floor) continue;
       if (near) score += distanceScore(KM_PER_UNIT * Math.hypot(lat[row] - y, (lon[row] - x) * narrowing));

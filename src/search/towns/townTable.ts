@@ -19,8 +19,8 @@ export const UNITS_PER_DEGREE = 10_000;
 export const KM_PER_UNIT = (EARTH_RADIUS_KM * RADIANS) / UNITS_PER_DEGREE;
 
 /** A ref holds a town's row, the position of a name among the town's names, and the key's flags. */
-export const REF_TOWN_SHIFT = 11;
-const REF_NAME_SHIFT = 3;
+export const REF_TOWN_SHIFT = 12;
+const REF_NAME_SHIFT = 4;
 export const MAX_NAMES = 256;
 
 export function packRef(town: number, name: number, flags: number): number {
@@ -65,7 +65,9 @@ export function namesOf(towns: TownTable, town: number): string[] {
 }
 
 export function localNameOf(towns: TownTable, town: number): string {
-  return towns.names[town].split('\t', 1)[0];
+  const names = towns.names[town];
+  const end = names.indexOf('\t');
+  return end < 0 ? names : names.slice(0, end);
 }
 
 /** `numbers` holds 32-bit integers: a ref per key, then the columns `lat`, `lon` and `facts`. */
