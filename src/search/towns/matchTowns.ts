@@ -54,8 +54,11 @@ export class TownMatcher {
       const rarest = minBy(ranges, ({ start, end }) => end - start);
       if (!rarest || rarest.end - rarest.start > MAX_WORD_NAMES) continue;
       for (let i = rarest.start; i < rarest.end; i++) {
-        const words = foldWords(namesOf(this.places, refs[i] >> REF_TOWN_SHIFT)[nameOfRef(refs[i])]);
-        if (words.length > 1 && startAll(typed, words)) this.list.offer(refs, i, i + 1, MATCH.inner);
+        const names = namesOf(this.places, refs[i] >> REF_TOWN_SHIFT);
+        const own = nameOfRef(refs[i]);
+        // A key has one name per town, so the local name may hide behind a shorter one.
+        if (startAll(typed, names[own]) || (own > 0 && startAll(typed, names[0])))
+          this.list.offer(refs, i, i + 1, MATCH.inner);
       }
     }
     return this.list.matches;
@@ -81,10 +84,14 @@ export class TownMatcher {
 }
 
 /** Whether each typed word starts a word of its own. */
-function startAll(typed: readonly string[], words: string[]): boolean {
-  return typed.every((start) => {
-    const at = words.findIndex((word) => word.startsWith(start));
-    if (at >= 0) words[at] = '';
-    return at >= 0;
-  });
+function startAll(typed: readonly string[], name: string): boolean {
+  const words = foldWords(name);
+  return (
+    words.length > 1 &&
+    typed.every((start) => {
+      const at = words.findIndex((word) => word.startsWith(start));
+      if (at >= 0) words[at] = '';
+      return at >= 0;
+    })
+  );
 }
