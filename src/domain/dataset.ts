@@ -1,3 +1,4 @@
+import { milliseconds } from 'date-fns/milliseconds';
 import * as v from 'valibot';
 
 import { PriceSchema, StationSchema, TimestampSchema } from './station';
@@ -53,6 +54,10 @@ type Edition = Pick<Dataset, 'version' | 'sample'>;
 export function supersedes(offered: Edition, held: Edition | null): boolean {
   if (!held) return true;
   return offered.sample === held.sample ? offered.version > held.version : held.sample;
+}
+
+export function isStale({ generatedAt }: DatasetMeta, now: Date): boolean {
+  return now.getTime() - Date.parse(generatedAt) > milliseconds({ days: 14 });
 }
 
 export function attachPrices(stations: readonly Station[], prices: readonly Price[]): PricedStation[] {

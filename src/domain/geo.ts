@@ -43,3 +43,8 @@ export function boundsOf(points: readonly LatLon[]): Bounds {
   }
   return bounds;
 }
+
+/** With a decimal point in every language, as map apps and cars expect it. */
+export function formatPosition({ lat, lon }: LatLon): string {
+  return `${Number(lat.toFixed(5))}, ${Number(lon.toFixed(5))}`;
+}

@@ -1,0 +1,26 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** A download's bytes so far. They outlive the app, so that it can resume. */
+export interface PartialFile {
+  size(): Promise<number>;
+  append(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  clear(): Promise<void>;
+  bytes(): Promise<Uint8Array<ArrayBuffer>>;
+  text(): Promise<string>;
+}
+
+/** Opens the named download, and deletes any other. */
+export async function openPartialFile(name: string): Promise<PartialFile> {
+  const folder = new Directory(Paths.cache, 'download');
+  folder.create({ idempotent: true });
+  for (const entry of folder.list()) if (entry.name !== name) entry.delete();
+  const file = new File(folder, name);
+  if (!file.exists) file.create();
+  return {
+    size: async () => file.size,
+    append: async (bytes) => file.write(bytes, { append: true }),
+    clear: async () => file.create({ overwrite: true }),
+    bytes: () => file.bytes(),
+    text: () => file.text(),
+  };
+}
