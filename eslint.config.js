@@ -9,7 +9,7 @@ const IMPORT_DIRECTION = {
   'src/domain': [],
   'src/search': ['src/domain'],
   'src/theme': [],
-  'src/i18n': ['src/domain'],
+  'src/i18n': ['src/domain', 'src/search'],
   'src/api': ['src/domain', 'src/search'],
   'src/device': ['src/domain'],
   'src/store': ['src/domain', 'src/search', 'src/api', 'src/device'],
