@@ -1,0 +1,1 @@
+export { QuickFiltersScreen as default } from '../src/components/filters/FilterScreens';

@@ -1,0 +1,78 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  placeQuery,
+  setText,
+  unmatchedQuery,
+  useSession,
+  useSettledQuery,
+  useVicinity,
+} from '../../hooks/useSearch';
+import { useSuggestions } from '../../hooks/useSuggestions';
+import type { SuggestionKind } from '../../search/suggestion';
+import { Button } from '../ui/Button';
+import { MotorwayPicker } from './MotorwayPicker';
+import { QueryField } from './QueryField';
+import { SearchBody } from './SearchBody';
+import { chooseAndShow, OtherModes, RecentSearches } from './Starters';
+import { SuggestionList } from './SuggestionList';
+
+const FEW = 5;
+const MANY = 40;
+
+/** City, postal code, street and motorway. The first suggestion's stations show below the suggestions at once. */
+export function TypedSearch({ kind }: { kind: SuggestionKind }): ReactElement {
+  const { t } = useTranslation();
+  const text = useSession((session) => session.texts[kind]);
+  const typingRequests = useSession((session) => session.typingRequests);
+  const settled = useSettledQuery();
+  const vicinity = useVicinity();
+  const [expandedFor, setExpandedFor] = useState<string | null>(null);
+  const limit = expandedFor === text ? MANY : FEW;
+  const { suggestions, more } = useSuggestions(kind, settled ? '' : text, limit);
+  const first = suggestions.at(0);
+  const typed = text.trim();
+
+  const query = useMemo(
+    () => settled ?? (first ? placeQuery(first) : typed ? unmatchedQuery(typed, vicinity) : null),
+    [settled, first, typed, vicinity],
+  );
+  // The keystroke and its suggestions paint first; the cards follow.
+  const shownQuery = useDeferredValue(query);
+
+  return (
+    <SearchBody
+      query={typed ? shownQuery : null}
+      aboveKey={text}
+      controls={
+        <QueryField
+          focusRequest={typingRequests}
+          kind={kind}
+          text={text}
+          onChange={(changed) => setText(kind, changed)}
+          onSubmit={() => first && chooseAndShow(first)}
+        />
+      }
+    >
+      {typed ? (
+        suggestions.length > 0 && (
+          <View className="pb-2">
+            <SuggestionList suggestions={suggestions} onChoose={chooseAndShow} />
+            {more && limit === FEW && (
+              <Button kind="quiet" label={t('search.morePlaces')} onPress={() => setExpandedFor(text)} />
+            )}
+          </View>
+        )
+      ) : (
+        <View className="gap-5 pt-2">
+          {kind === 'motorway' && <MotorwayPicker />}
+          <OtherModes />
+          <RecentSearches />
+        </View>
+      )}
+    </SearchBody>
+  );
+}

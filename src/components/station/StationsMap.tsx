@@ -1,0 +1,40 @@
+import * as Haptics from 'expo-haptics';
+import { useCallback } from 'react';
+import type { ReactElement } from 'react';
+
+import { isOldPrice } from '../../domain/prices';
+import type { PricedStation } from '../../domain/station';
+import { useHeadlinePrices } from '../../hooks/useFilters';
+import { useFormats } from '../../hooks/useLocale';
+import { useDevicePosition } from '../../hooks/useWhereabouts';
+import { MapCanvas } from '../map/MapCanvas';
+import type { MapCanvasProps, PinPrice } from '../map/types';
+
+/** The map with the driver's position, and with the same prices on its pins as on the cards. */
+export function StationsMap({
+  onStationPress,
+  ...map
+}: Omit<MapCanvasProps, 'priceOf' | 'device'>): ReactElement {
+  const formats = useFormats();
+  const { priceOf, time } = useHeadlinePrices();
+  const pinPrice = useCallback(
+    (station: PricedStation): PinPrice | null => {
+      const price = priceOf(station);
+      return (
+        price && { text: formats.money(price.amount, price.currency), old: isOldPrice(price, new Date(time)) }
+      );
+    },
+    [priceOf, formats, time],
+  );
+  return (
+    <MapCanvas
+      {...map}
+      priceOf={pinPrice}
+      device={useDevicePosition()}
+      onStationPress={(id) => {
+        void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => undefined);
+        onStationPress(id);
+      }}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { remoteLookup } from '../api/backend';
+import { mergeSuggestions } from '../search/placeLookup';
+import { MAX_QUERY_LENGTH } from '../search/suggestion';
+import type { Suggestion, SuggestionKind } from '../search/suggestion';
+import { loadTowns } from '../store/finder';
+import { useIsOffline } from './useDevice';
+import { useFinder, useVicinity } from './useSearch';
+
+const DEBOUNCE_MS = 300;
+const MIN_REMOTE_LENGTH = 3;
+const NONE: Suggestion[] = [];
+
+/** Coordinates typed into the wrong field are a position all the same, and stay on the device. */
+function mayAskBackend(kind: SuggestionKind, text: string): boolean {
+  const fits = text.length >= MIN_REMOTE_LENGTH && text.length <= MAX_QUERY_LENGTH;
+  return fits && kind !== 'motorway' && !/\d[.,]\d{2}|°|:\/\//.test(text);
+}
+
+/** The backend's places for this very text, once typing has paused. A reply to older text is cancelled. */
+function useRemotePlaces(kind: SuggestionKind, text: string): Suggestion[] {
+  const offline = useIsOffline();
+  const [reply, setReply] = useState({ text: '', places: NONE });
+  useEffect(() => {
+    if (offline || !mayAskBackend(kind, text)) return;
+    const cancel = new AbortController();
+    const timer = setTimeout(() => {
+      remoteLookup.lookup(text, cancel.signal).then(
+        (places) => setReply({ text, places }),
+        () => undefined,
+      );
+    }, DEBOUNCE_MS);
+    return () => {
+      clearTimeout(timer);
+      cancel.abort();
+    };
+  }, [kind, text, offline]);
+  return reply.text === text ? reply.places : NONE;
+}
+
+interface Suggested {
+  suggestions: Suggestion[];
+  /** A higher limit would give more. */
+  more: boolean;
+}
+
+/** Up to `limit` suggestions: local ones on every keystroke, and remote ones below them when they arrive. */
+export function useSuggestions(kind: SuggestionKind, text: string, limit: number): Suggested {
+  const finder = useFinder();
+  const near = useVicinity();
+  useEffect(() => {
+    void loadTowns();
+    // After the screen has painted, and before the first keystroke.
+    const timer = setTimeout(() => finder.prepare(kind));
+    return () => clearTimeout(timer);
+  }, [finder, kind]);
+
+  const local = useMemo(
+    () => (text.trim() ? finder.suggest(kind, text, { near, limit: limit + 1 }) : NONE),
+    [finder, kind, text, near, limit],
+  );
+  const remote = useRemotePlaces(kind, text.trim());
+  return useMemo(() => {
+    const merged = mergeSuggestions(local, remote);
+    return { suggestions: merged.slice(0, limit), more: merged.length > limit };
+  }, [local, remote, limit]);
+}
