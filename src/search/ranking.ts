@@ -3,7 +3,7 @@ import type { LatLon } from '../domain/geo';
 import { minBy } from './collections';
 
 /** What each class of match scores. They lie so far apart that nothing lifts a match out of its class. */
-export const MATCH = { exact: 0, prefix: -100, inner: -200, typo: -300, typoInPrefix: -400 } as const;
+export const MATCH = { exact: 0, prefix: -100, inner: -200, typo: -300, typoInPart: -400 } as const;
 
 /** Within a class, one point is worth ten times the population. */
 export function stationScore(count: number): number {

@@ -1,11 +1,11 @@
 import { addTo } from '../../src/search/collections';
 import { foldKey, isAscii } from '../../src/search/text/fold';
-import { allKeys, CONTESTED, INNER, OTHER_NAME, wholeKeys } from '../../src/search/towns/nameKeys';
+import { allKeys, CONTESTED, INNER, LOOSE, OTHER_NAME, wholeKeys } from '../../src/search/towns/nameKeys';
 import { MAX_NAMES } from '../../src/search/towns/townTable';
 import { distanceKm } from '../../src/domain/geo';
 import { localName } from './localNames';
 import type { Town } from './towns';
-import { usableNames } from './usableNames';
+import { isInHomeScript, usableNames } from './usableNames';
 
 /** A town's names, the local one first, and for each key the position of its name and its flags. */
 export interface NamedTown {
@@ -49,6 +49,9 @@ function nameTown(town: Town, byMainName: TownsByKey): NamedTown {
     wholeKeys(other).forEach((flags, key) => {
       add(key, names.length, flags | OTHER_NAME | (isContested(town, byMainName.get(key)) ? CONTESTED : 0));
     });
+    // In Sofia or Athens the local name is one of the other names.
+    const held = keys.get(foldKey(other));
+    if (held && held.flags & OTHER_NAME && isInHomeScript(other, town)) held.flags = LOOSE;
     const isUsed = [...keys.values()].some(({ name }) => name === names.length);
     // A name that adds no key is kept only for its accents or script, to show it as it was typed.
     if (isUsed || !isAscii(other)) names.push(other);

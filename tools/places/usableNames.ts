@@ -14,6 +14,10 @@ const OTHER_SCRIPT_COUNTRIES = new Set('BA BG BY CY GE GR MD ME MK RS UA XK'.spl
 /** Where GeoNames' machine romanisation of Cyrillic differs from our folding. */
 const MACHINE_LETTERS = letterTable('х=kh ц=c ю=ju я=ja й=j э=eh ё=jo щ=shh ъ= ї=ji є=je');
 
+export function isInHomeScript(name: string, { countryCode }: Town): boolean {
+  return OTHER_SCRIPT_COUNTRIES.has(countryCode) && !LATIN.test(name);
+}
+
 function machineKey(name: string): string {
   return foldKey(name.toLowerCase().replace(/./g, (letter) => MACHINE_LETTERS[letter] ?? letter));
 }

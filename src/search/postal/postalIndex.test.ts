@@ -33,7 +33,7 @@ const CODES = [
     'I-40024; IT-40024; 40024 Castel San Pietro; 40024, Italien; Via Roma 12, 40024 Castel San Pietro',
   ],
   ['ES', '40024', 'Segovia', 40.95, -4.12, 'E-40024; 40024 Segovia; 40024 ES; 40024 España'],
-  ['IT', '40026', 'Imola', 44.35, 11.71, '40026; 40026 Nirgendwo'],
+  ['IT', '40026', 'Imola', 44.35, 11.71, '40026; 40026 Nirgendwo; 40026 Bo'],
 ];
 const AREAS = [
   ['IT', '40010', 'Bentivoglio', 44.63, 11.42],

@@ -30,7 +30,9 @@ function readingAt(words: string[], from: number, to: number, countries: Country
     after.splice(-named.length);
   }
   const town = (after.length > 0 ? after : before).join(' ');
-  if (town && (town.length < MIN_TOWN_LETTERS || code.length < 3) && !country) return null;
+  // One or two letters may belong to the code, unless it is too long for a Dutch one.
+  const mayBeCode = code.length < 3 || (town.length < MIN_TOWN_LETTERS && !/^\d{5}/.test(code));
+  if (town && mayBeCode && !country) return null;
   return { code, country, town: town.length < MIN_TOWN_LETTERS ? '' : town };
 }
 

@@ -33,7 +33,7 @@ export function findTownSpans(
       const matcher = new TownMatcher(places, text, scope);
       let found = matcher.spelled(!isLast || from === 0);
       if (found.length === 0 && withTypos && isAtEnd) found = matcher.misspelled(1);
-      found = found.filter(({ match }) => match !== MATCH.typoInPrefix);
+      found = found.filter(({ match }) => match >= MATCH.typo);
       if (found.length > 0)
         spans.push({ from, to, towns: new Map(found.map(({ row, match }) => [row, match])) });
     }

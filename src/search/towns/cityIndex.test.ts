@@ -54,6 +54,10 @@ describe('a town is found first, with no correction', () => {
       Sofia: 'София; Sofia; софия',
       Athína: 'Αθήνα; ΑΘΗΝΑ; αθηνα; Athen; Athènes; Atenas; Atene; Athens',
       Thessaloníki: 'Θεσσαλονίκη; Salonicco; Saloniki',
+      Irákleion: 'Ηράκλειο; Heraklion',
+      Šaľa: 'Šaľa',
+      Brugge: 'Brügge; Bruges',
+      'Gorzów Wielkopolski': 'Gorzów Wlkp.',
       Kyiv: 'Київ; Kiew; Киев',
       Lviv: 'Львів; Lemberg; Leopoli',
       Čačak: 'Чачак; Cacak',
@@ -94,6 +98,8 @@ describe('typos', () => {
       Hamburg: 'Hmaburg; Hambrg; Gamburgg',
       Düsseldorf: 'Dusseldrof; Udsseldrof; Düsseldrof',
       Stuttgart: 'Stutgrat',
+
+      'Le Mans': 'le mns; Le Mnas',
     }),
   )('%s is shown as a correction to %s', (text, name) => {
     const [first] = suggest(text);

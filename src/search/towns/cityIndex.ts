@@ -28,12 +28,15 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
       if (found.length > 0) return matcher.misspelled(1);
       open.push(matcher);
     }
-    for (const typos of [1, 2]) {
-      for (const matcher of open) {
-        if (typos === 1) matcher.abbreviated();
-        const found = matcher.misspelled(typos);
-        if (found.length > 0) return found;
-      }
+    for (const matcher of open) {
+      matcher.abbreviated();
+      const found = matcher.misspelled(1);
+      if (found.length > 0) return found;
+    }
+    // Two typos take longest and mean least, so they are the last resort.
+    for (const matcher of open) {
+      const found = matcher.misspelled(2);
+      if (found.length > 0) return found;
     }
     return [];
   }
@@ -59,9 +62,13 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
 
   return {
     suggest(text, scope) {
-      const matches = match(text, scope);
       const typed = text.trim().normalize('NFC').toLowerCase();
-      const suggestions = matches.map((found) => describe(found, typed));
+      // Accents, where they are typed, tell `Šaľa` from `Sala`.
+      const isAsTyped = ({ row }: TownMatch): boolean =>
+        !isAscii(typed) && namesOf(places, row).some((name) => name.toLowerCase() === typed);
+      const found = match(text, scope);
+      const matches = [...found.filter(isAsTyped), ...found.filter((other) => !isAsTyped(other))];
+      const suggestions = matches.map((one) => describe(one, typed));
       markNamesakes(
         suggestions,
         matches.map(({ row }) => populationOf(places, row)),

@@ -17,6 +17,7 @@ const MIN_SIZE = [0, 50_000, 10_000].map((people) => SIZE_PER_DECADE * Math.log1
 const MIN_TYPO_PREFIX = 5;
 /** A word in more names than this does not single out a town. */
 const MAX_WORD_NAMES = 300;
+const VOWEL = /[aeiouy\d]/;
 
 /** Tries ever more forgiving ways to match one text. Each step returns the best towns found so far. */
 export class TownMatcher {
@@ -50,7 +51,9 @@ export class TownMatcher {
     const typed = foldWords(this.text).filter((word) => !CONNECTIVES.has(word) && !SAINTS.has(word));
     if (typed.length === 0) return this.list.matches;
     for (const { keys, refs } of this.places.indexes) {
-      const ranges = typed.filter((word) => word.length > 2).map((word) => keyRange(keys, word));
+      const ranges = typed
+        .filter((word) => word.length > 2 && VOWEL.test(word))
+        .map((word) => keyRange(keys, word));
       const rarest = minBy(ranges, ({ start, end }) => end - start);
       if (!rarest || rarest.end - rarest.start > MAX_WORD_NAMES) continue;
       for (let i = rarest.start; i < rarest.end; i++) {
@@ -75,12 +78,19 @@ export class TownMatcher {
         for (const correction of corrections(keys, key, typos)) {
           const { start, exactEnd, end } = keyRange(keys, correction);
           this.list.offer(refs, start, exactEnd, MATCH.typo, flags === LOOSE);
-          if (key.length >= MIN_TYPO_PREFIX) this.list.offer(refs, exactEnd, end, MATCH.typoInPrefix);
+          if (key.length >= MIN_TYPO_PREFIX) this.list.offer(refs, exactEnd, end, MATCH.typoInPart);
         }
       }
     }
     return this.list.matches;
   }
+}
+
+/** `wlkp` is short for `wielkopolski`. */
+function contracts(short: string, word: string): boolean {
+  if (VOWEL.test(short) || short[0] !== word[0]) return false;
+  let at = 0;
+  return [...short].every((letter) => (at = word.indexOf(letter, at) + 1) > 0);
 }
 
 /** Whether each typed word starts a word of its own. */
@@ -89,7 +99,7 @@ function startAll(typed: readonly string[], name: string): boolean {
   return (
     words.length > 1 &&
     typed.every((start) => {
-      const at = words.findIndex((word) => word.startsWith(start));
+      const at = words.findIndex((word) => word.startsWith(start) || contracts(start, word));
       if (at >= 0) words[at] = '';
       return at >= 0;
     })

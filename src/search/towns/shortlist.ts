@@ -55,7 +55,7 @@ export class Shortlist {
     const y = near ? near.lat * UNITS_PER_DEGREE : 0;
     const x = near ? near.lon * UNITS_PER_DEGREE : 0;
     const narrowing = near ? Math.cos(near.lat * RADIANS) : 0;
-    const innerMatch = match >= MATCH.inner ? MATCH.inner : MATCH.typoInPrefix;
+    const innerMatch = match >= MATCH.inner ? MATCH.inner : MATCH.typoInPart;
     const isWhole = match === MATCH.exact || match === MATCH.typo;
     const otherNameCost = isWhole ? OTHER_NAME_COST : OTHER_NAME_GUESS_COST;
     const townShift = REF_TOWN_SHIFT;
