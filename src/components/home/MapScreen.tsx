@@ -37,10 +37,16 @@ export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const stations = useShownStations();
+  const shown = useShownStations();
   const panel = useSession((session) => session.mapPanel);
   const query = useSettledQuery();
   const found = useFound(panel === 'results' ? query : null);
+
+  // Among all the others, a motorway's or a street's own stations could not be made out.
+  const stations = useMemo(
+    () => (found?.own ? [...found.stations, ...found.nearby].map((hit) => hit.station) : shown),
+    [found, shown],
+  );
 
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = useMemo(

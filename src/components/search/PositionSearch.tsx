@@ -25,7 +25,6 @@ const KEYS: TextInputProps = {
   keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
   autoCorrect: false,
   autoCapitalize: 'none',
-  selectTextOnFocus: true,
 };
 
 /** Problems that only mean that the driver has not finished. */

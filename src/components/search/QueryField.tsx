@@ -50,7 +50,7 @@ export function QueryField({ kind, text, onChange, onSubmit, focusRequest }: Pro
       value={text}
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
-      selectTextOnFocus
+
       autoCorrect={false}
       autoComplete="off"
       autoCapitalize={kind === 'city' || kind === 'street' ? 'words' : 'characters'}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joined } from '../../i18n/describe';
 import { placeDetail } from '../../i18n/places';
 import type { Suggestion } from '../../search/suggestion';
 import { Row } from '../ui/Row';

@@ -22,7 +22,7 @@ export function PriceTile({ price, dated, className }: Props): ReactElement {
   const now = useNow();
   const old = price !== null && isOldPrice(price, now);
   return (
-    <View accessible className={`min-h-11 justify-center rounded-sm px-3 py-1 ${className}`}>
+    <View accessible className={`min-h-11 justify-center rounded-sm px-2 py-1 ${className}`}>
       {price ? (
         <>
           <Type size="headline" tone={old ? 'muted' : 'ink'}>

@@ -23,7 +23,7 @@ export function Dialog({ title, text, onClose, children }: Props): ReactElement 
       <ThemeScope>
         <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-6">
-            <View className="w-full max-w-[420px] gap-3 self-center rounded-xl bg-page p-5">
+            <View className="w-full max-w-[420px] gap-3 self-center rounded-xl border border-line bg-page p-5">
               <Type role="heading" size="heading">
                 {title}
               </Type>

@@ -37,7 +37,7 @@ export function Row({ label, detail, value, icon, onPress, checked, action, test
         ) : null}
       </View>
       {value !== undefined && (
-        <Type size="note" tone="muted" className="max-w-[50%] text-right">
+        <Type size="note" tone="muted" className="max-w-[55%] shrink-0 text-right">
           {value}
         </Type>
       )}
