@@ -25,9 +25,14 @@ export function SuggestionList({ suggestions, onChoose }: Props): ReactElement |
             key={i}
             testID="suggestion"
             label={
-              suggestion.corrected ? t('search.didYouMean', { name: suggestion.label }) : suggestion.label
+              suggestion.corrected && i === 0
+                ? t('search.didYouMean', { name: suggestion.label })
+                : suggestion.label
             }
-            detail={placeDetail(t, suggestion)}
+            detail={joined([
+              placeDetail(t, suggestion),
+              suggestion.corrected && i > 0 && t('search.similar'),
+            ])}
             value={t('results.count', { count: suggestion.stationCount })}
             onPress={() => onChoose(suggestion)}
           />
