@@ -22,12 +22,17 @@ export async function request<T>(
   if (BACKEND_URL === null) throw new Error('This build has no backend address');
   const controller = new AbortController();
   const abort = (): void => controller.abort();
+  // On iOS, a body that breaks off before it is read neither ends nor fails, not even when it is aborted.
+  const aborted = new Promise<never>((_resolve, reject) =>
+    controller.signal.addEventListener('abort', () => reject(new Error('The request was given up'))),
+  );
   let timer: ReturnType<typeof setTimeout> | undefined;
   const heard = (): void => {
     clearTimeout(timer);
     timer = setTimeout(abort, timeoutMs);
   };
   heard();
+  if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   try {
     const post = body !== undefined && {
@@ -36,7 +41,8 @@ export async function request<T>(
       body: JSON.stringify(body),
     };
     const init: RequestInit = { headers, credentials: 'omit', signal: controller.signal, ...post };
-    return await read(await fetch(BACKEND_URL + path, init), heard);
+    const answer = fetch(BACKEND_URL + path, init).then((response) => read(response, heard));
+    return await Promise.race([aborted, answer]);
   } catch (error) {
     abort();
     throw error;

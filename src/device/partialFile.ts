@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** A download's bytes so far. They outlive the app, so that it can resume. */
 export interface PartialFile {
@@ -18,7 +18,15 @@ export async function openPartialFile(name: string): Promise<PartialFile> {
   if (!file.exists) file.create();
   return {
     size: async () => file.size,
-    append: async (bytes) => file.write(bytes, { append: true }),
+    // On a full disk, iOS's `file.write` raises an exception that Swift cannot catch. A handle throws an error.
+    async append(bytes) {
+      const handle = file.open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
+    },
     clear: async () => file.create({ overwrite: true }),
     bytes: () => file.bytes(),
     text: () => file.text(),

@@ -36,8 +36,11 @@ export function directionsUrl(app: NavigationApp, point: LatLon): string {
   }
 }
 
+/** Ends a number: a list's comma, a word, a second `+`, or a slash or dash between two whole numbers. */
+const END_OF_NUMBER = /[;,]|(?<=\d\W*)[+a-z]|(?<=(?:\d\D*){8})[/-](?=(?:\D*\d){8})/i;
+
 /** Dials the first of several numbers. The `(0)` of `+49 (0)511` is not dialled from abroad. */
 export function dialUri(phone: string): string {
-  const [first] = phone.split(/[;,]/);
+  const [first] = phone.split(END_OF_NUMBER);
   return `tel:${first.replace(/^(\s*(?:\+|00)[\d\s]+)\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
 }

@@ -13,11 +13,14 @@ export interface ReportForm {
 export type FormProblem = ReportProblem | 'priceUnreadable' | 'priceAmbiguous';
 export type ReportContent = Pick<Report, 'gasType' | 'price' | 'status' | 'comment'>;
 
-/** A number with a decimal comma or point. Spaces, a currency beside it and "/kg" after it do no harm. */
-const PRICE = /^[\p{Sc}\p{L}]{0,3}([-−]?)(\d*)(?:[.,](\d*))?[\p{Sc}\p{L}]{0,4}\.?(?:\/kg)?$/iu;
+/** A currency's sign, its code or its short name. One letter is more likely a slip, as in `l,25`. */
+const CURRENCY = '(?:\\p{Sc}|(?!ct|cent)\\p{L}{2,5}\\.?)?';
+/** A number as price boards and drivers write it: `1,259`, `1€259`, `25:90`, `39,-`, with a currency and "/kg". */
+const PRICE = new RegExp(`^${CURRENCY}([-−]?)(\\d*)(?:[.,:€](\\d*)|[.,:][-–])?${CURRENCY}(?:/kg)?$`, 'iu');
 
 function readPrice(text: string, currency: string): number | null | FormProblem {
-  const typed = text.replace(/(?<!\d)\s+|\s+(?!\d)|\s(?=\d{3}(?!\d))/g, '');
+  // NFKC lowers the raised last digit of `1,25⁹`.
+  const typed = text.normalize('NFKC').replace(/(?<!\d)\s+|\s+(?!\d)|\s(?=\d{3}(?!\d))/g, '');
   if (!typed) return null;
   const [, minus, whole = '', fraction = ''] = PRICE.exec(typed) ?? [];
   if (!whole && !fraction) return 'priceUnreadable';

@@ -10,6 +10,13 @@ import type { Dataset, Manifest } from '../domain/dataset';
 /** The backend's file is not what its manifest describes. Unlike a lost connection, resuming cannot mend this. */
 export class InvalidDatasetError extends Error {}
 
+/** The device could not keep the bytes, most likely because its disk is full. */
+export class StorageError extends Error {}
+
+function notStored(cause: unknown): never {
+  throw new StorageError('The download could not be stored', { cause });
+}
+
 type Progress = (share: number) => void;
 
 /** Asks for the rest of the file, and appends whatever arrives. */
@@ -24,17 +31,20 @@ async function fetchRest(file: PartialFile, manifest: Manifest, onProgress: Prog
     const resumed = response.status === 206;
     if (!resumed) await file.clear();
 
-    let size = resumed ? offset : 0;
+    const start = resumed ? offset : 0;
+    let size = start;
     const reader = response.body?.getReader();
     for (let part = await reader?.read(); part && !part.done; part = await reader?.read()) {
       size += part.value.length;
       if (size > manifest.bytes) throw new InvalidDatasetError('The file is too long');
-      await file.append(part.value);
+      await file.append(part.value).catch(notStored);
       heard();
       onProgress(size / manifest.bytes);
     }
-    if (size < manifest.bytes && (!resumed || size === offset))
-      throw new InvalidDatasetError('The file is too short');
+    if (size === manifest.bytes) return;
+    // Android ends a body that broke off before it was read as if it were whole.
+    if (size - start < Number(response.headers.get('content-length'))) throw new Error('The answer was cut');
+    if (!resumed || size === start) throw new InvalidDatasetError('The file is too short');
   });
 }
 
@@ -62,7 +72,7 @@ async function completeAndValidate(
 
 /** Downloads and validates a dataset, going on from where an earlier try stopped. */
 export async function downloadDataset(manifest: Manifest, onProgress: Progress): Promise<Dataset> {
-  const file = await openPartialFile(`${manifest.version}.part`);
+  const file = await openPartialFile(`${manifest.version}.part`).catch(notStored);
   const resuming = (await file.size()) > 0;
   try {
     const dataset = await completeAndValidate(file, manifest, onProgress);

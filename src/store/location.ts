@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 
 import type { LatLon } from '../domain/geo';
@@ -25,14 +26,28 @@ export const locationStore = createStore<Whereabouts>(() => ({
   problem: null,
 }));
 
-async function fix(): Promise<LatLon | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+/**
+ * With its network location off, Android offers to turn it on. The offer is made only when the driver has asked
+ * for their position, since closing it brings the app to the front, which locates again. Satellites work without it.
+ */
+function currentPosition(asked: boolean): Promise<Location.LocationObject | null> {
   // `maximumAge` is for the web, where expo-location would accept a fix of any age.
-  const options = { accuracy: Location.Accuracy.High, maximumAge: FRESH_MS };
+  const options = {
+    accuracy: Location.Accuracy.High,
+    maximumAge: FRESH_MS,
+    mayShowUserSettingsDialog: asked,
+  };
+  return Location.getCurrentPositionAsync(options).catch(() =>
+    asked && Platform.OS === 'android' ? currentPosition(false) : null,
+  );
+}
+
+async function fix(asked: boolean): Promise<LatLon | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const found =
     (await Location.getLastKnownPositionAsync({ maxAge: FRESH_MS })) ??
     (await Promise.race([
-      Location.getCurrentPositionAsync(options).catch(() => null),
+      currentPosition(asked),
       new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS))),
     ])) ??
     (await Location.getLastKnownPositionAsync({ maxAge: STALE_MS }));
@@ -40,9 +55,9 @@ async function fix(): Promise<LatLon | null> {
   return found && { lat: found.coords.latitude, lon: found.coords.longitude };
 }
 
-async function takeFix(): Promise<LatLon | null> {
+async function takeFix(asked: boolean): Promise<LatLon | null> {
   locationStore.setState({ locating: true, problem: null });
-  const found = await fix().catch(() => null);
+  const found = await fix(asked).catch(() => null);
   const held = locationStore.getState().position;
   const position = found && found.lat === held?.lat && found.lon === held.lon ? held : found;
   locationStore.setState({ position, locating: false, problem: position ? null : 'unavailable' });
@@ -57,12 +72,12 @@ const isGranted = (answer: Promise<Location.PermissionResponse>): Promise<boolea
 
 /** Finds the device, asking for permission if need be. On null, the store says why. */
 export async function locate(): Promise<LatLon | null> {
-  if (await isGranted(Location.requestForegroundPermissionsAsync())) return takeFix();
+  if (await isGranted(Location.requestForegroundPermissionsAsync())) return takeFix(true);
   locationStore.setState({ position: null, problem: 'denied' });
   return null;
 }
 
 /** Finds the device only if the driver has already allowed it. */
 export async function locateIfAllowed(): Promise<LatLon | null> {
-  return (await isGranted(Location.getForegroundPermissionsAsync())) ? takeFix() : null;
+  return (await isGranted(Location.getForegroundPermissionsAsync())) ? takeFix(false) : null;
 }

@@ -18,8 +18,11 @@ function record({ isConnected, isInternetReachable, type }: NetworkState): void 
   networkStore.setState({ online, unmetered: online && (fixedLine || Platform.OS === 'web') });
 }
 
+/** Asks the device. Its answer is dropped if news of a change overtakes it. */
 export async function refreshNetwork(): Promise<void> {
-  record(await getNetworkStateAsync());
+  const before = networkStore.getState();
+  const answer = await getNetworkStateAsync();
+  if (networkStore.getState() === before) record(answer);
 }
 
 /** Follows the connection until the returned function is called. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { StateStorage } from 'zustand/middleware';
 
 import { ManifestSchema } from '../domain/dataset';
 import { FiltersSchema, NO_FILTERS } from '../domain/filters';
@@ -35,11 +36,20 @@ const PreferencesSchema = v.object({
 });
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;
 
+/** With a full disk a choice still holds for this launch, and the next change stores it. */
+const storage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
+
 export const preferenceStore = createStore<Preferences>()(
   persist(() => v.parse(PreferencesSchema, {}), {
     name: 'preferences',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => storage),
+    // Whatever another release stored is read field by field too. Without this, zustand would drop all of it.
+    migrate: (stored) => stored,
     skipHydration: true,
     merge: (stored) => v.parse(PreferencesSchema, stored ?? {}),
   }),

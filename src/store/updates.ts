@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { fetchManifest } from '../api/backend';
 import { supersedes } from '../domain/dataset';
 import type { Dataset, Manifest } from '../domain/dataset';
-import { downloadDataset, InvalidDatasetError } from './download';
+import { downloadDataset, InvalidDatasetError, StorageError } from './download';
 import { networkStore } from './network';
 import { preferenceStore } from './preferences';
 import { createSerialQueue } from './serial';
@@ -33,6 +33,7 @@ async function install(manifest: Manifest): Promise<UpdateOutcome> {
   try {
     dataset = await downloadDataset(manifest, (progress) => updateStore.setState({ progress }));
   } catch (error) {
+    if (error instanceof StorageError) return 'notStored';
     return error instanceof InvalidDatasetError ? 'invalid' : 'interrupted';
   }
   updateStore.setState({ step: 'applying' });
