@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { wordSet } from '../text/smallWords';
 
 /**
@@ -62,9 +63,13 @@ export const WORD_PAIRS: ReadonlyMap<string, string> = new Map(
     .map((pair) => pair.split('=') as [string, string]),
 );
 
-/** German and Dutch join the kind to the name: `Auhofstraße`, `Auhofstr.`, `Gentsestwg`. */
-export const JOINED_KIND =
-  /^(.{3,}?)(steenweg|stwg|str(?:a|as|ass|asse|aa|aat)?|platz|plein|pl|gasse|weg|wg|laan|ln|allee)$/;
+/** The kinds that German and Dutch join to the name, as in `Auhofstr.`, by last letter and the longest first. */
+export const JOINED_KINDS = groupBy(
+  'steenweg strasse strass straat allee gasse platz plein stras straa stwg stra laan str weg ln pl wg'.split(
+    ' ',
+  ),
+  (kind) => kind[kind.length - 1],
+);
 
 /** What comes before the number of a numbered road. */
 export const ROAD_LETTERS = /^(ss|sp|sr|ap|rn|dn|dk|[abdemn])$/;

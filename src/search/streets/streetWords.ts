@@ -1,6 +1,6 @@
 import { foldWords } from '../text/fold';
 import { CONNECTIVES, SAINTS, wordSet } from '../text/smallWords';
-import { JOINED_KIND, MONTHS, ROAD_LETTERS, STREET_KINDS, WORD_PAIRS } from './streetTypes';
+import { JOINED_KINDS, MONTHS, ROAD_LETTERS, STREET_KINDS, WORD_PAIRS } from './streetTypes';
 
 export interface StreetWord {
   text: string;
@@ -43,6 +43,17 @@ function roadStart(words: readonly StreetWord[]): number {
   return ROAD_LETTERS.test(words[at].meaning) && (words[at].role === 'kind' || !followsAddress) ? at : -1;
 }
 
+/** `auhofstr` gives `auhof` and `str`. */
+function splitJoined(word: string): [string, string] | null {
+  const kind =
+    word.length > 4 &&
+    !STREET_KINDS.has(word) &&
+    JOINED_KINDS.get(word[word.length - 1])?.find(
+      (ending) => word.endsWith(ending) && word.length - ending.length >= 3,
+    );
+  return kind ? [word.slice(0, -kind.length), kind] : null;
+}
+
 /** Makes the word before a month its day, written in Arabic or Roman numerals. */
 function markDay(word: StreetWord | undefined): void {
   if (!word) return;
@@ -59,7 +70,7 @@ export function streetWords(text: string): StreetWord[] {
       const previous = words[words.length - 1];
       const pair = previous && WORD_PAIRS.get(`${previous.text} ${piece}`);
       const road = NUMBER.test(piece) ? roadStart(words) : -1;
-      const joined = piece.length > 4 && !STREET_KINDS.has(piece) && JOINED_KIND.exec(piece);
+      const joined = splitJoined(piece);
       if (pair) {
         words[words.length - 1] = classify(pair, previous.first, at);
       } else if (road >= 0) {
@@ -67,7 +78,7 @@ export function streetWords(text: string): StreetWord[] {
         const code = meaning + Number(piece);
         words.push({ text: code, role: 'road', meaning: code, first, last: at });
       } else if (joined) {
-        words.push(classify(joined[1], at, at), classify(joined[2], at, at));
+        words.push(classify(joined[0], at, at), classify(joined[1], at, at));
       } else {
         if (MONTHS.has(piece)) markDay(previous?.text === 'de' ? words[words.length - 2] : previous);
         // The `V.` of `Via V. Veneto` is not another `via`.

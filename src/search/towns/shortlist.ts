@@ -22,7 +22,7 @@ export interface TownMatch {
 }
 
 const LOOSE_COST = 0.3;
-const OTHER_NAME_COST = 1;
+const OTHER_NAME_COST = 0.7;
 /** `Bienne` is rather the Swiss town than Vienna, whatever their sizes. */
 const CONTESTED_COST = 3.5;
 /** A large city has so many foreign names that one of them starts with almost anything. */
