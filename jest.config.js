@@ -14,16 +14,15 @@ const ES_MODULES = [
   'kdbush',
 ];
 
-const shared = {
-  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`],
-};
+const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULES.join('|')})/)`];
 
 /** The app's own tests run once per phone platform. */
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  transformIgnorePatterns: shared.transformIgnorePatterns,
+  // Added to the preset's own transforms. The icons are `.mjs` files.
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testPathIgnorePatterns: ['<rootDir>/src/(domain|search)/'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
@@ -42,7 +41,7 @@ module.exports = {
           { configFile: false, presets: ['babel-preset-expo'], caller: { platform: 'web', isServer: true } },
         ],
       },
-      transformIgnorePatterns: shared.transformIgnorePatterns,
+      transformIgnorePatterns,
     },
     phone('ios'),
     phone('android'),
