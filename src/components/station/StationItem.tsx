@@ -60,7 +60,7 @@ export const StationItem = memo(function StationItem({
         <Facts station={station} />
       </Tap>
       <View className="flex-row flex-wrap gap-2 px-3 pb-3">
-        <PriceTile price={priceOf(station)} className="min-w-[120px] flex-1 bg-raised" />
+        <PriceTile price={priceOf(station)} className="min-w-[7.5rem] flex-1 bg-raised" />
         <NavigateButton station={station} className="ml-auto" />
       </View>
     </View>
