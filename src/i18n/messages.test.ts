@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { describe, expect, test } from '@jest/globals';
 
 import { COUNTRY_CODES } from '../domain/countries';
@@ -28,4 +31,19 @@ describe.each(LANGUAGES)('%s', (language) => {
     expect(usedLng).toBe(language);
     expect(res).toContain(count.toLocaleString(language));
   });
+});
+
+test('every key is used', () => {
+  const source = ['app', 'src']
+    .flatMap((dir) => readdirSync(dir, { recursive: true }).map((name) => path.join(dir, name)))
+    .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
+    .map((file) => readFileSync(file, 'utf8'))
+    .join('\n');
+  // A key that is put together at run time counts when its table is used that way, and its last part is in the code.
+  const isUsed = (key) => {
+    const [, table, name] = /^(.*)\.(.*?)(?:_one|_other)?$/.exec(key);
+    if (source.includes(`'${table}.${name}'`) || ['country', 'payment'].includes(table)) return true;
+    return source.includes(`\`${table}.\${`) && new RegExp(`'${name}'|\\b${name}:`).test(source);
+  };
+  expect(flatten(MESSAGES.en).filter(([key]) => !isUsed(key))).toEqual([]);
 });

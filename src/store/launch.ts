@@ -22,7 +22,7 @@ interface LaunchState {
 export const launchStore = createStore<LaunchState>(() => ({ preferencesLoaded: false, storage: 'opening' }));
 
 function catchUp(): void {
-  if (launchStore.getState().storage !== 'ready') return;
+  if (launchStore.getState().storage === 'opening') return;
   void sendReports('all');
   void updateIfDue();
 }

@@ -195,3 +195,12 @@ test('a build with no backend keeps its reports', async () => {
   await wait(3 * HOUR);
   expect(app.reports()).toMatchObject([{ state: 'queued', attempts: 0 }]);
 });
+
+test('queued reports still go when a newer bundle cannot be stored', async () => {
+  await queue(await launch());
+  await install(stationsNamed('NEW', 200), { version: 200 });
+  phone.diskFull = true;
+  const app = await launch();
+  expect(app.storage()).toBe('failed');
+  await until(() => app.reports()[0].state === 'sent');
+});

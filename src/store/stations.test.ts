@@ -50,3 +50,14 @@ test('with a full disk the bundled stations still show, and a retry stores them'
   expect(app.storage()).toBe('ready');
   expect(await storedStations()).toEqual(SECOND);
 });
+
+test('a passing failure to read the stored dataset does not let an older bundle overwrite it', async () => {
+  await launchTwoReleases({ version: 100 }, { version: 99 });
+  phone.beforeSql = (sql) => {
+    if (!sql.includes('FROM stations')) return;
+    phone.beforeSql = () => {};
+    throw new Error('database is locked');
+  };
+  expect((await launch()).stationIds()).toEqual(idsOf(SECOND));
+  expect(await storedStations()).toEqual(FIRST);
+});

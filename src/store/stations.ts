@@ -1,3 +1,4 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
 import { createStore } from 'zustand';
 
 import { bundle } from '../device/bundle';
@@ -23,9 +24,16 @@ function catalogueOf(dataset: Dataset): Catalogue {
   };
 }
 
+async function readMeta(db: SQLiteDatabase): Promise<DatasetMeta | null> {
+  return (await readRecords<DatasetMeta>(db, 'SELECT record FROM dataset_meta'))[0] ?? null;
+}
+
 function write({ meta, stations }: Catalogue): Promise<void> {
   return withDatabase((db) =>
     db.withTransactionAsync(async () => {
+      // The stored dataset may be newer than the one on screen, if reading it failed.
+      const stored = await readMeta(db).catch(() => null);
+      if (stored && supersedes(stored, meta)) return;
       await db.runAsync('DELETE FROM stations');
       await db.runAsync(
         "INSERT INTO stations SELECT json_extract(value, '$.id'), value FROM json_each(?)",
@@ -38,7 +46,7 @@ function write({ meta, stations }: Catalogue): Promise<void> {
 
 function read(): Promise<Catalogue> {
   return withDatabase(async (db) => ({
-    meta: (await readRecords<DatasetMeta>(db, 'SELECT record FROM dataset_meta'))[0] ?? null,
+    meta: await readMeta(db),
     stations: await readRecords<PricedStation>(db, 'SELECT record FROM stations'),
   }));
 }

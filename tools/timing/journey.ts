@@ -108,7 +108,9 @@ export async function timeJourney({
   await publishUpdate();
   await page.getByRole('button', { name: 'Update now' }).click();
   const start = performance.now();
-  await page.getByText('The station data was updated.').waitFor();
+  await page.waitForFunction("document.body.textContent.includes('The station data was updated.')", null, {
+    polling: 50,
+  });
   times['update: download, validate, apply'] = performance.now() - start;
   return times;
 }

@@ -6,7 +6,7 @@ import type { EngineProps } from './engine';
 import type { Overlay } from './overlays';
 import { toLngLat } from './viewport';
 import { watchGestures } from './webGestures';
-import { createWebMap, drawOverlay } from './webMap';
+import { createWebMap, drawOverlay, setBaseStyle } from './webMap';
 
 /** Browser tests reach the map through its container. */
 type Container = HTMLDivElement & { map?: Map };
@@ -54,7 +54,8 @@ export function MapEngine({ ref, base, initialView, label, overlays, ...props }:
 
   useEffect(() => {
     drawn.current = null;
-    container.current?.map?.setStyle(base.style as StyleSpecification, { diff: false, validate: base.tiled });
+    if (container.current?.map)
+      setBaseStyle(container.current.map, base.style as StyleSpecification, base.tiled);
   }, [base.style, base.tiled]);
 
   useEffect(() => draw(), [overlays]);
@@ -62,7 +63,8 @@ export function MapEngine({ ref, base, initialView, label, overlays, ...props }:
 
   useImperativeHandle(ref, () => ({
     zoom: async () => mounted().getZoom(),
-    featuresIn: async (box, layers) => mounted().queryRenderedFeatures(box, { layers }),
+    featuresIn: async (box, layers) =>
+      mounted().queryRenderedFeatures(box, { layers: layers.filter((id) => mounted().getLayer(id)) }),
     expansionZoom: async (clusterId) =>
       (mounted().getSource('stations') as GeoJSONSource).getClusterExpansionZoom(clusterId),
     moveTo: ({ center, zoom }, duration) => {

@@ -1,18 +1,12 @@
-import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
+import { useSameContent } from '../../hooks/useSameContent';
 import { MAP_COLORS } from '../../theme/mapColors';
 import { useScheme } from '../../theme/useColors';
 import { circleFeatures, markFeatures, routeFeatures, stationFeatures } from './features';
 import { OVERLAY_IDS, overlayLayers } from './overlays';
 import type { Overlay } from './overlays';
 import type { MapCanvasProps } from './types';
-
-/** Keeps a small collection's identity while its content stays the same. */
-function useSameContent(collection: FeatureCollection): FeatureCollection {
-  const json = JSON.stringify(collection);
-  return useMemo(() => JSON.parse(json) as FeatureCollection, [json]);
-}
 
 /** Each source's data and layers. They keep their identity until they change, so nothing is sent twice. */
 export function useOverlays(props: MapCanvasProps): Overlay[] {

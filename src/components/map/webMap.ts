@@ -1,5 +1,12 @@
 import { GPUInitializationError, Map, prewarm, setWorkerUrl } from 'maplibre-gl';
-import type { AddLayerObject, FilterSpecification, GeoJSONSource, MapOptions } from 'maplibre-gl';
+import type {
+  AddLayerObject,
+  FilterSpecification,
+  GeoJSONSource,
+  GeoJSONSourceSpecification,
+  MapOptions,
+  StyleSpecification,
+} from 'maplibre-gl';
 
 import images from '../../../generated/map/images.json';
 import metrics from '../../../generated/map/metrics.json';
@@ -19,9 +26,9 @@ const UNCHECKED = { validate: false };
 async function addImage(map: Map, name: string): Promise<void> {
   const uri = (images as Record<string, string | undefined>)[name];
   if (!uri) return;
-  const png = Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (byte) => byte.charCodeAt(0));
-  const bitmap = await createImageBitmap(new Blob([png]));
-  if (!map.hasImage(name)) map.addImage(name, bitmap, { pixelRatio: metrics.pixelRatio });
+  const image = Object.assign(new Image(), { src: uri });
+  await image.decode();
+  if (!map.hasImage(name)) map.addImage(name, image, { pixelRatio: metrics.pixelRatio });
 }
 
 function mapIfWebGl(options: MapOptions): Map | null {
@@ -57,9 +64,21 @@ export function createWebMap(container: HTMLElement, { center, zoom }: View): Ma
   return map;
 }
 
-/** Adds an overlay to the style, or sends what differs from the one drawn before. */
+/** Sending the outlines to the worker takes longer than all else in a style, so they follow the first pins. */
+export function setBaseStyle(map: Map, style: StyleSpecification, validate: boolean): void {
+  const outlines = style.sources.outlines as GeoJSONSourceSpecification | undefined;
+  const empty = outlines && { outlines: { ...outlines, data: { type: 'FeatureCollection', features: [] } } };
+  map.setStyle({ ...style, sources: { ...style.sources, ...empty } } as StyleSpecification, {
+    diff: false,
+    validate,
+  });
+  if (outlines) void map.once('idle', () => map.getSource<GeoJSONSource>('outlines')?.setData(outlines.data));
+}
+
+/** Sends what differs from the overlay drawn before. It joins the style when it first has something to show. */
 export function drawOverlay(map: Map, { id, data, layers }: Overlay, before: Overlay | undefined): void {
-  if (!before) {
+  if (!before || !map.getSource(id)) {
+    if (data.features.length === 0 && id !== 'stations') return;
     map.addSource(id, { type: 'geojson', data, ...sourceOptions(id) });
     layers.forEach((layer) => map.addLayer({ ...layer, source: id } as AddLayerObject, slotOf(id)));
     return;

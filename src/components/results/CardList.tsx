@@ -28,6 +28,9 @@ const typeOf = (entry: Entry): string => typeof entry;
 /** The list would otherwise chase its first card when results change around it. */
 const STAY_PUT = { disabled: true };
 
+/** How far beyond the screen cards are drawn. Each one is work that a keystroke may have to redo. */
+const DRAW_DISTANCE = 120;
+
 export function CardList({ entries, header, footer, listKey, onOpen = openStation }: Props): ReactElement {
   const list = useRef<FlashListRef<Entry>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
@@ -50,6 +53,7 @@ export function CardList({ entries, header, footer, listKey, onOpen = openStatio
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={STAY_PUT}

@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAfterPause } from '../../hooks/useAfterPause';
 import { useFormats } from '../../hooks/useLocale';
 import { targetKey } from '../../hooks/useSearch';
 import type { Found } from '../../hooks/useSearch';
@@ -14,14 +15,24 @@ interface Props {
   found: Found | null;
   /** Scrolls with the list, above its heading. */
   above?: ReactNode;
-  /** Changes when what is `above` should come back into view. */
-  aboveKey?: string;
+  /** The driver is still typing, and suggestions fill the top of the list. */
+  typing?: boolean;
   onShowOnMap?(): void;
   onOpen?(id: string): void;
 }
 
+/** While keystrokes keep changing the results, only the cards that fit below the suggestions are drawn. */
+const CARDS_WHILE_TYPING = 3;
+const PAUSE_MS = 600;
+
 /** The results of any search mode, on the search screen and on the map alike. */
-export function Results({ found, above, aboveKey, onShowOnMap, onOpen }: Props): ReactElement {
+export const Results = memo(function Results({
+  found,
+  above,
+  typing = false,
+  onShowOnMap,
+  onOpen,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const entries = useMemo((): Entry[] => {
@@ -32,12 +43,13 @@ export function Results({ found, above, aboveKey, onShowOnMap, onOpen }: Props):
       ...found.nearby,
     ];
   }, [found, formats, t]);
+  const paused = useAfterPause(typing && found, PAUSE_MS);
   // The device's own position drifts with every fix, which must not move the list.
   const subject = found && !found.query.atDevice && targetKey(found.query.target);
   return (
     <CardList
-      entries={entries}
-      listKey={`${aboveKey} ${subject}`}
+      entries={typing && !paused ? entries.slice(0, CARDS_WHILE_TYPING) : entries}
+      listKey={`${typing} ${subject}`}
       onOpen={onOpen}
       header={
         <>
@@ -48,4 +60,4 @@ export function Results({ found, above, aboveKey, onShowOnMap, onOpen }: Props):
       footer={found && entries.length === 0 ? <NoResults found={found} /> : null}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -13,10 +13,18 @@ interface Props extends PropsWithChildren {
   /** The mode's input, which stays in place beside the filter button. The children scroll above the results. */
   controls: ReactNode;
   query: Query | null;
-  aboveKey?: string;
+  typing?: boolean;
 }
 
-export function SearchBody({ controls, query, aboveKey, children }: Props): ReactElement {
+/** Carries the children past the list, so that a keystroke redraws its suggestions without the list around them. */
+const AboveResults = createContext<ReactNode>(null);
+
+function Above(): ReactNode {
+  return use(AboveResults);
+}
+const ABOVE = <Above />;
+
+export function SearchBody({ controls, query, typing, children }: Props): ReactElement {
   const found = useFound(query);
   const showOnMap = useCallback(() => {
     Keyboard.dismiss();
@@ -24,26 +32,30 @@ export function SearchBody({ controls, query, aboveKey, children }: Props): Reac
     setMapPanel('results');
     router.navigate('/');
   }, [query]);
-  const open = useCallback(
-    (id: string) => {
-      if (query) rememberQuery(query);
-      openStation(id);
-    },
-    [query],
-  );
+  // Read through a ref, so that a new query does not redraw the cards that it keeps.
+  const latest = useRef(query);
+  useEffect(() => {
+    latest.current = query;
+  });
+  const open = useCallback((id: string) => {
+    if (latest.current) rememberQuery(latest.current);
+    openStation(id);
+  }, []);
   return (
     <>
       <View className="flex-row items-end gap-2 px-4 pb-2">
         <View className="flex-1">{controls}</View>
         <FilterButton className="min-h-[46px] rounded-md bg-card" />
       </View>
-      <Results
-        found={found}
-        above={children}
-        aboveKey={aboveKey}
-        onShowOnMap={query?.unmatched ? undefined : showOnMap}
-        onOpen={open}
-      />
+      <AboveResults value={children}>
+        <Results
+          found={found}
+          above={ABOVE}
+          typing={typing}
+          onShowOnMap={query?.unmatched ? undefined : showOnMap}
+          onOpen={open}
+        />
+      </AboveResults>
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
   useSettledQuery,
   useVicinity,
 } from '../../hooks/useSearch';
+import { useSameContent } from '../../hooks/useSameContent';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import type { SuggestionKind } from '../../search/suggestion';
 import { Button } from '../ui/Button';
@@ -33,12 +34,13 @@ export function TypedSearch({ kind }: { kind: SuggestionKind }): ReactElement {
   const [expandedFor, setExpandedFor] = useState<string | null>(null);
   const limit = expandedFor === text ? MANY : FEW;
   const { suggestions, more } = useSuggestions(kind, settled ? '' : text, limit);
-  const first = suggestions.at(0);
+  const first = useSameContent(suggestions[0] ?? null);
   const typed = text.trim();
 
+  const unmatched = first ? '' : typed;
   const query = useMemo(
-    () => settled ?? (first ? placeQuery(first) : typed ? unmatchedQuery(typed, vicinity) : null),
-    [settled, first, typed, vicinity],
+    () => settled ?? (first ? placeQuery(first) : unmatched ? unmatchedQuery(unmatched, vicinity) : null),
+    [settled, first, unmatched, vicinity],
   );
   // The keystroke and its suggestions paint first; the cards follow.
   const shownQuery = useDeferredValue(query);
@@ -46,7 +48,7 @@ export function TypedSearch({ kind }: { kind: SuggestionKind }): ReactElement {
   return (
     <SearchBody
       query={typed ? shownQuery : null}
-      aboveKey={text}
+      typing={!settled}
       controls={
         <QueryField
           focusRequest={typingRequests}

@@ -10,7 +10,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { TriangleAlertIcon } from '../ui/icons';
 import { Type } from '../ui/Type';
 
-/** Covers the app until it has stations. The map starts up beneath it meanwhile. */
+/** Covers the app until it has stations.  */
 export function LaunchCover(): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();

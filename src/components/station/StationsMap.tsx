@@ -1,11 +1,12 @@
 import * as Haptics from 'expo-haptics';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 
 import { isOldPrice } from '../../domain/prices';
 import type { PricedStation } from '../../domain/station';
 import { useHeadlinePrices } from '../../hooks/useFilters';
 import { useFormats } from '../../hooks/useLocale';
+import { useDatasetMeta } from '../../hooks/useStations';
 import { useDevicePosition } from '../../hooks/useWhereabouts';
 import { MapCanvas } from '../map/MapCanvas';
 import type { MapCanvasProps, PinPrice } from '../map/types';
@@ -14,7 +15,7 @@ import type { MapCanvasProps, PinPrice } from '../map/types';
 export function StationsMap({
   onStationPress,
   ...map
-}: Omit<MapCanvasProps, 'priceOf' | 'device'>): ReactElement {
+}: Omit<MapCanvasProps, 'priceOf' | 'device'>): ReactElement | null {
   const formats = useFormats();
   const { priceOf, time } = useHeadlinePrices();
   const pinPrice = useCallback(
@@ -26,11 +27,17 @@ export function StationsMap({
     },
     [priceOf, formats, time],
   );
+  const device = useDevicePosition();
+  // Thousands of pins are slow to prepare, so the chip or list that changed them paints first.
+  const stations = useDeferredValue(map.stations);
+  // Started empty, the map would draw everything twice, and hold up the database's answers meanwhile.
+  if (!useDeferredValue(useDatasetMeta())) return null;
   return (
     <MapCanvas
       {...map}
+      stations={stations}
       priceOf={pinPrice}
-      device={useDevicePosition()}
+      device={device}
       onStationPress={(id) => {
         void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => undefined);
         onStationPress(id);

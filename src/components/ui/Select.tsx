@@ -20,8 +20,14 @@ interface Props<T extends string> {
 }
 
 const PILL = 'min-h-11 shrink flex-row items-center justify-between gap-2 rounded-full bg-card px-4';
+// Android hides a fully transparent view from screen readers.
 const styles = StyleSheet.create({
-  invisibleCover: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  invisibleCover: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.02 : 0,
+  },
 });
 
 /** A pill that opens the platform's picker: a menu on Android and the web, a wheel in a dialog on iOS. */
