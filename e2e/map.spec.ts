@@ -17,6 +17,10 @@ test('offline, pins draw with their status, badges and price, and open a sheet',
   for (const text of ['Broken Pump', '12.0 km from you', 'Broken', '€1.399', 'old price · 45 days ago']) {
     await expect(sheet).toContainText(text);
   }
+  // The sheet would have covered this pin, so the map moves it into view.
+  const pinY = () =>
+    app.all('map').evaluate(({ map }, { lat, lon }) => map.project([lon, lat]).y, STATIONS[1]);
+  await expect.poll(async () => (await sheet.boundingBox()).y - (await pinY())).toBeGreaterThan(100);
   await app.tap('Details');
   await expect(app.role('dialog', 'Broken Pump')).toBeVisible();
 });

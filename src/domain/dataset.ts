@@ -62,7 +62,8 @@ export function isStale({ generatedAt }: DatasetMeta, now: Date): boolean {
 
 export function attachPrices(stations: readonly Station[], prices: readonly Price[]): PricedStation[] {
   const byId = new Map<string, PricedStation>();
-  for (const station of stations) byId.set(station.id, { ...station, prices: [] });
+  // Babel turns a spread into a helper that is several times slower.
+  for (const station of stations) byId.set(station.id, Object.assign({}, station, { prices: [] }));
   for (const price of prices) byId.get(price.stationId)?.prices.push(price);
   return [...byId.values()];
 }

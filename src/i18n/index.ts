@@ -35,8 +35,8 @@ void i18n.use(initReactI18next).init({
   ),
   lng: 'en',
   fallbackLng: 'en',
- // A region changes how numbers are written, never the words.
- load: 'languageOnly',
+  // A region changes how numbers are written, never the words.
+  load: 'languageOnly',
   initAsync: false,
   // React already treats every value as text.
   interpolation: { escapeValue: false },

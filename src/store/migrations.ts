@@ -13,6 +13,8 @@ export async function migrate(db: SQLiteDatabase, steps: readonly string[] = MIG
   const stored = row?.user_version ?? 0;
   if (stored > steps.length)
     throw new Error(`The database is version ${stored}, from a newer release of the app`);
+  // A dataset is read and written whole, which goes far faster in large pages.
+  if (stored === 0) await db.execAsync('PRAGMA page_size = 65536');
   for (let version = stored; version < steps.length; version++) {
     await db.withTransactionAsync(() =>
       db.execAsync(`${steps[version]}; PRAGMA user_version = ${version + 1}`),

@@ -18,6 +18,6 @@ test.each(['light', 'dark'])('%s text keeps 4.5:1 on every surface', (scheme) =>
   const pairs = ['ink', 'muted', 'accent', 'good', 'caution', 'bad'].flatMap((text) =>
     ['page', 'card', 'raised'].map((surface) => [text, surface]),
   );
-  pairs.push(['on-accent', 'accent'], ['on-accent', 'bad'], ['on-accent', 'caution']);
+  pairs.push(['on-accent', 'accent'], ['on-accent', 'good'], ['on-accent', 'bad'], ['on-accent', 'caution']);
   expect(pairs.filter(([a, b]) => contrast(COLORS[scheme][a], COLORS[scheme][b]) < 4.5)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -29,6 +29,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const camera = useCamera(props.camera, frame, engine, ready);
   const base = useBaseStyle();
   const overlays = useOverlays(props);
+
+  const revealSelected = useEffectEvent(() => props.selected && camera.reveal(props.selected));
+  useEffect(() => void revealSelected(), [props.selected?.id, bottom]);
 
   async function handleTap(at: LatLon, point: Point): Promise<void> {
     const map = engine.current;

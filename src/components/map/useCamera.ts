@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import type { RefObject } from 'react';
 
+import type { LatLon } from '../../domain/geo';
 import type { Engine } from './engine';
 import type { CameraRequest } from './types';
-import { viewFor } from './viewport';
+import { isUnderSheet, viewFor } from './viewport';
 import type { Frame, View } from './viewport';
 
 const MOVE_MS = 450;
@@ -15,6 +16,8 @@ interface Camera {
   initialView: View | null;
   /** Moves the map in answer to a tap. */
   follow(request: CameraRequest): void;
+  /** Brings a place out from under a sheet, if it is there. */
+  reveal(place: LatLon): void;
   /** Records where the map stopped, and says whether the driver moved it there. */
   rested(view: View, byGesture: boolean): boolean;
 }
@@ -32,6 +35,7 @@ export function useCamera(
 
   const applied = useRef<{ request: CameraRequest; settledAt: number } | null>(null);
   const zoom = useRef<number | undefined>(undefined);
+  const resting = useRef<View | null>(null);
   const followsTap = useRef(false);
   const wasVisible = useRef(false);
 
@@ -51,14 +55,20 @@ export function useCamera(
   const release = (): void => {
     if (applied.current) applied.current.settledAt = 0;
   };
+  const follow = (target: CameraRequest): void => {
+    release();
+    engine.current?.moveTo(viewFor(target, frame), MOVE_MS);
+    followsTap.current = true;
+  };
   return {
     initialView,
-    follow: (target) => {
-      release();
-      engine.current?.moveTo(viewFor(target, frame), MOVE_MS);
-      followsTap.current = true;
+    follow,
+    reveal: (place) => {
+      const view = resting.current ?? initialView;
+      if (view && isUnderSheet(place, view, frame)) follow({ center: place, zoom: view.zoom });
     },
     rested: (view, byGesture) => {
+      resting.current = view;
       const byUser = byGesture || followsTap.current;
       followsTap.current = false;
       if (byUser) {

@@ -61,6 +61,12 @@ export function uncoveredCenter(view: View, { covered }: Frame): LatLon {
   return shiftDown(view, (covered.top - covered.bottom) / 2);
 }
 
+/** Whether a place lies under what covers the bottom of the view, or just above it. */
+export function isUnderSheet(place: LatLon, { center, zoom }: View, { height, covered }: Frame): boolean {
+  const y = height / 2 + project(place, zoom).y - project(center, zoom).y;
+  return y > height - covered.bottom - FIT_MARGIN.bottom;
+}
+
 function centeredOn(target: View, { top, bottom }: Frame['covered']): View {
   return { center: shiftDown(target, (bottom - top) / 2), zoom: target.zoom };
 }

@@ -35,10 +35,18 @@ export const STATUS_LOOKS: Record<Status, Omit<FactProps, 'text'>> = {
   unknown: { icon: CircleQuestionMarkIcon, tone: 'muted' },
 };
 
-function Fact({ icon, tone, text }: FactProps): ReactElement {
+function Fact({ icon, tone, text }: Omit<FactProps, 'icon'> & { icon: LucideIcon | '24h' }): ReactElement {
   return (
     <View className="max-w-full flex-row items-center gap-1">
-      <Icon of={icon} tone={tone} size={16} />
+      {icon === '24h' ? (
+        <View aria-hidden className="rounded-sm bg-good px-1">
+          <Type size="caption" tone="on-accent" className="font-bold">
+            24h
+          </Type>
+        </View>
+      ) : (
+        <Icon of={icon} tone={tone} size={16} />
+      )}
       <Type size="note" tone={tone} className="shrink font-medium">
         {text}
       </Type>
@@ -61,14 +69,7 @@ export function Facts({ station }: { station: Station }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Fact {...STATUS_LOOKS[station.status]} text={t(`status.${station.status}`)} />
-      <Fact icon={ClockIcon} {...opening} />
-      {station.open24h && (
-        <View aria-hidden className="rounded-sm bg-accent px-2 py-0.5">
-          <Type size="caption" tone="on-accent" className="font-bold">
-            24h
-          </Type>
-        </View>
-      )}
+      <Fact icon={station.open24h ? '24h' : ClockIcon} {...opening} />
       {hasPromotion(station) && <Fact icon={BadgePercentIcon} tone="accent" text={t('station.promotion')} />}
     </View>
   );
