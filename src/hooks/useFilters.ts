@@ -7,7 +7,7 @@ import type { Price, PricedStation } from '../domain/station';
 import { preferenceStore } from '../store/preferences';
 import { useNowEvery } from './useDevice';
 import { usePreference } from './usePreferences';
-import { useAllStations } from './useStations';
+import { useAllStations } from './useDataset';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

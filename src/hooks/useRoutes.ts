@@ -10,7 +10,7 @@ import type { CalculatedRoute, SavedRoute } from '../domain/savedRoute';
 import type { PricedStation } from '../domain/station';
 import { addRoute, loadRoutes, routeStore } from '../store/savedRoutes';
 import { useStationFilter } from './useFilters';
-import { useAllStations } from './useStations';
+import { useAllStations } from './useDataset';
 
 export { addRoute, deleteRoute, replaceRoute } from '../store/savedRoutes';
 

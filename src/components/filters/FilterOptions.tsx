@@ -12,7 +12,7 @@ import {
   useFilterValues,
   useShownStations,
 } from '../../hooks/useFilters';
-import { useAllStations } from '../../hooks/useStations';
+import { useAllStations } from '../../hooks/useDataset';
 import { choiceName } from '../../i18n/names';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Message } from '../ui/Message';

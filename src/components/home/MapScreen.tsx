@@ -15,7 +15,7 @@ import {
   useSettledQuery,
 } from '../../hooks/useSearch';
 import { Notices } from '../shell/Notices';
-import { StationsMap } from '../station/StationsMap';
+import { PricedMap } from '../station/PricedMap';
 import { Button } from '../ui/Button';
 import { Frosted } from '../ui/Frosted';
 import { SearchIcon } from '../ui/icons';
@@ -81,7 +81,7 @@ export function MapScreen(): ReactElement {
 
   return (
     <View className="flex-1 bg-page">
-      <StationsMap
+      <PricedMap
         label={t('map.label')}
         stations={stations}
         camera={camera}

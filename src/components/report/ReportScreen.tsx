@@ -5,7 +5,7 @@ import { stationCurrency } from '../../domain/prices';
 import type { PricedStation } from '../../domain/station';
 import { goBack } from '../../hooks/useNavigationActions';
 import { useReportForm } from '../../hooks/useReports';
-import { useStation } from '../../hooks/useStations';
+import { useStation } from '../../hooks/useDataset';
 import { stationName } from '../../i18n/describe';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { Screen, ScrollBody } from '../shell/Screen';

@@ -12,7 +12,7 @@ import { useRouteStations } from '../../hooks/useRoutes';
 import { joined } from '../../i18n/describe';
 import { ActiveFilters } from '../filters/ActiveFilters';
 import { CardList } from '../results/CardList';
-import { StationsMap } from '../station/StationsMap';
+import { PricedMap } from '../station/PricedMap';
 import { Type } from '../ui/Type';
 
 /** A route's line above its stations. The children are its buttons. */
@@ -56,7 +56,7 @@ export function RouteView({ route, children }: PropsWithChildren<{ route: Calcul
   return (
     <>
       <View className="h-[36%]">
-        <StationsMap
+        <PricedMap
           label={t('routes.mapLabel')}
           stations={stations}
           route={line}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormats } from '../../hooks/useLocale';
-import { useDatasetMeta, useIsDatasetStale } from '../../hooks/useStations';
+import { useDatasetMeta, useIsDatasetStale } from '../../hooks/useDataset';
 import { updateNow, useUpdateState } from '../../hooks/useUpdates';
 import { Button } from '../ui/Button';
 import { RefreshCwIcon } from '../ui/icons';

@@ -6,7 +6,7 @@ import { LANGUAGES } from '../../domain/languages';
 import type { Language } from '../../domain/languages';
 import { NAVIGATION_APP_NAMES } from '../../domain/navigation';
 import { setPreferences, usePreference } from '../../hooks/usePreferences';
-import { useDatasetMeta } from '../../hooks/useStations';
+import { useDatasetMeta } from '../../hooks/useDataset';
 import { updateIfDue } from '../../hooks/useUpdates';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { Screen, ScrollBody } from '../shell/Screen';

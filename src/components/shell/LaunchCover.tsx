@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { retryLaunch, useStorageState } from '../../hooks/useDevice';
-import { useDatasetMeta } from '../../hooks/useStations';
+import { useDatasetMeta } from '../../hooks/useDataset';
 import { useColors } from '../../theme/useColors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

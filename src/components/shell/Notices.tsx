@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline, useStorageState } from '../../hooks/useDevice';
 import { useFormats } from '../../hooks/useLocale';
 import { useReportQueue } from '../../hooks/useReports';
-import { useDatasetMeta, useIsDatasetStale } from '../../hooks/useStations';
+import { useDatasetMeta, useIsDatasetStale } from '../../hooks/useDataset';
 import { Type } from '../ui/Type';
 
 function Banner({ urgent, children }: { urgent?: boolean; children: string }): ReactElement {

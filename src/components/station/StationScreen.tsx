@@ -6,7 +6,7 @@ import { distanceKm } from '../../domain/geo';
 import { pickText } from '../../domain/languages';
 import type { PricedStation } from '../../domain/station';
 import { useFormats, useLanguage } from '../../hooks/useLocale';
-import { useDatasetMeta, useStation } from '../../hooks/useStations';
+import { useDatasetMeta, useStation } from '../../hooks/useDataset';
 import { useDevicePosition } from '../../hooks/useWhereabouts';
 import { joined, stationName } from '../../i18n/describe';
 import { NotFoundScreen } from '../shell/NotFoundScreen';

@@ -6,13 +6,13 @@ import { isOldPrice } from '../../domain/prices';
 import type { PricedStation } from '../../domain/station';
 import { useHeadlinePrices } from '../../hooks/useFilters';
 import { useFormats } from '../../hooks/useLocale';
-import { useDatasetMeta } from '../../hooks/useStations';
+import { useDatasetMeta } from '../../hooks/useDataset';
 import { useDevicePosition } from '../../hooks/useWhereabouts';
 import { MapCanvas } from '../map/MapCanvas';
 import type { MapCanvasProps, PinPrice } from '../map/types';
 
 /** The map with the driver's position, and with the same prices on its pins as on the cards. */
-export function StationsMap({
+export function PricedMap({
   onStationPress,
   ...map
 }: Omit<MapCanvasProps, 'priceOf' | 'device'>): ReactElement | null {
