@@ -38,3 +38,6 @@ export function isRouteName(name: string): boolean {
   const { length } = [...name.trim()];
   return length >= 1 && length <= MAX_ROUTE_NAME_LENGTH;
 }
+
+/** `start`, `destination`, or a via's place in the list; the place after the last adds one. */
+export type Slot = 'start' | 'destination' | number;

@@ -2,6 +2,9 @@ import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
+import type { SearchTarget } from '../search/types';
+import { choose, openTextSearch } from '../store/searchSession';
+
 /** Goes to the map when a link opened this screen and there is nothing to go back to. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -42,4 +45,14 @@ export function useCloseOnBack(close: () => void): void {
       return () => subscription.remove();
     }, [close]),
   );
+}
+
+export function chooseAndShow(target: SearchTarget): void {
+  Keyboard.dismiss();
+  choose(target);
+}
+
+export function searchByText(): void {
+  openTextSearch();
+  router.navigate('/search');
 }

@@ -6,7 +6,6 @@ import type { RouteDraft } from '../store/routeDraft';
 import { useDevicePosition } from './useWhereabouts';
 
 export { addStop, clearDraft, setStop } from '../store/routeDraft';
-export type { Slot } from '../store/routeDraft';
 
 export function setCorridor(corridorKm: number): void {
   draftStore.setState({ corridorKm });

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { FilterChoice } from '../domain/filters';
+import type { Slot } from '../domain/savedRoute';
 import type { GasQuality } from '../domain/station';
 import { MESSAGES } from '.';
 
@@ -17,4 +18,8 @@ export function choiceName(t: TFunction, choice: FilterChoice): string {
   if (!('value' in choice)) return t(`filters.${choice.name}`);
   if (choice.name === 'gasQualities') return t(`gas.${choice.value as GasQuality}`);
   return choice.name === 'paymentMethods' ? nameIn(t, 'payment', choice.value) : choice.value;
+}
+
+export function slotName(t: TFunction, slot: Slot): string {
+  return typeof slot === 'number' ? t('routes.via', { number: slot + 1 }) : t(`routes.${slot}`);
 }

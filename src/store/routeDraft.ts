@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { distanceKm } from '../domain/geo';
 import { CORRIDOR_KM, MAX_VIAS } from '../domain/routing';
-import type { Stop } from '../domain/savedRoute';
+import type { Slot, Stop } from '../domain/savedRoute';
 import { locationStore } from './location';
 
 export interface RouteDraft {
@@ -21,9 +21,6 @@ export const draftStore = createStore<RouteDraft>(() => EMPTY);
 export function clearDraft(): void {
   draftStore.setState(EMPTY);
 }
-
-/** `start`, `destination`, or a via's place in the list; the place after the last adds one. */
-export type Slot = 'start' | 'destination' | number;
 
 export function setStop(slot: Slot, stop: Stop | null): void {
   if (typeof slot !== 'number') return draftStore.setState({ [slot]: stop });

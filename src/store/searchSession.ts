@@ -7,8 +7,7 @@ import { readPosition } from '../search/position';
 import type { Suggestion, SuggestionKind } from '../search/suggestion';
 import type { SearchMode, SearchTarget } from '../search/types';
 import { preferenceStore } from './preferences';
-
-const MAX_RECENT = 8;
+import { remember } from './recentSearches';
 
 export interface SearchSession {
   mode: SearchMode;
@@ -94,19 +93,6 @@ export function setRadius(searchRadiusKm: number): void {
 
 export function widen(): void {
   searchStore.setState(({ widenedKm }) => ({ widenedKm: widenedKm + WIDEN_KM }));
-}
-
-export function targetKey(target: SearchTarget): string {
-  return target.kind === 'point' ? formatPosition(target) : `${target.kind} ${target.key}`;
-}
-
-export function remember(target: SearchTarget): void {
-  preferenceStore.setState(({ recentSearches }) => ({
-    recentSearches: [target, ...recentSearches.filter((old) => targetKey(old) !== targetKey(target))].slice(
-      0,
-      MAX_RECENT,
-    ),
-  }));
 }
 
 /** Makes a suggestion or a recent search the current one. */

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { clearFilters } from '../../hooks/useFilters';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { SheetScreen } from '../shell/SheetScreen';
 import { Button } from '../ui/Button';
 import { FilterOptions } from './FilterOptions';

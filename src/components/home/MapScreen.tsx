@@ -6,14 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LatLon } from '../../domain/geo';
 import { useShownStations } from '../../hooks/useFilters';
-import {
-  searchAround,
-  setMapCenter,
-  setMapPanel,
-  useFound,
-  useSession,
-  useSettledQuery,
-} from '../../hooks/useSearch';
+import { useFound } from '../../hooks/useFound';
+import { useSettledQuery } from '../../hooks/useQuery';
+import { searchAround, setMapCenter, setMapPanel, useSession } from '../../hooks/useSearch';
 import { Notices } from '../shell/Notices';
 import { PricedMap } from '../station/PricedMap';
 import { Button } from '../ui/Button';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { searchByText } from '../../hooks/useNavigationActions';
 import { locate, useIsLocating } from '../../hooks/useWhereabouts';
 import { PhoneSettingsButton, useLocationHelp } from '../search/LocationHelp';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { LocateFixedIcon } from '../ui/icons';
-import { searchByText } from './TopBar';
 
 export function NearMeButton({ onLocated }: { onLocated(): void }): ReactElement {
   const { t } = useTranslation();

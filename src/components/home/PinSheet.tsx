@@ -11,7 +11,7 @@ import { openStation, useCloseOnBack } from '../../hooks/useNavigationActions';
 import { useVicinity } from '../../hooks/useSearch';
 import { useDevicePosition } from '../../hooks/useWhereabouts';
 import { joined, shortAddress, stationName } from '../../i18n/describe';
-import { useScrollPadding } from '../shell/Screen';
+import { useScrollPadding } from '../shell/ScrollBody';
 import { Facts } from '../station/Facts';
 import { NavigateButton } from '../station/NavigateButton';
 import { PriceTile } from '../station/PriceTile';

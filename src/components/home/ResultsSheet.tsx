@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Found } from '../../hooks/useFound';
 import { useCloseOnBack } from '../../hooks/useNavigationActions';
-import type { Found } from '../../hooks/useSearch';
 import { Results } from '../results/Results';
 import { RadiusSlider } from '../search/RadiusSlider';
 import { IconButton } from '../ui/IconButton';

@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOpenMenu } from '../../hooks/useNavigationActions';
-import { openTextSearch } from '../../hooks/useSearch';
+import { searchByText, useOpenMenu } from '../../hooks/useNavigationActions';
 import { FilterButton } from '../filters/FilterButton';
 import { Frosted } from '../ui/Frosted';
 import { Icon } from '../ui/Icon';
@@ -12,11 +10,6 @@ import { IconButton } from '../ui/IconButton';
 import { MenuIcon, SearchIcon } from '../ui/icons';
 import { Tap } from '../ui/Tap';
 import { Type } from '../ui/Type';
-
-export function searchByText(): void {
-  openTextSearch();
-  router.navigate('/search');
-}
 
 export function TopBar(): ReactElement {
   const { t } = useTranslation();

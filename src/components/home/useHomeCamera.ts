@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { boundsAround, boundsOf } from '../../domain/geo';
 import type { Bounds } from '../../domain/geo';
+import type { Found } from '../../hooks/useFound';
 import { targetKey } from '../../hooks/useSearch';
-import type { Found } from '../../hooks/useSearch';
 import { locateIfAllowed } from '../../hooks/useWhereabouts';
 import type { CameraRequest } from '../map/types';
 

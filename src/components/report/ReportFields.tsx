@@ -7,7 +7,7 @@ import { MAX_COMMENT_LENGTH, REPORT_STATUSES } from '../../domain/report';
 import type { ReportForm } from '../../domain/reportForm';
 import { GAS_TYPES } from '../../domain/station';
 import { useFormats } from '../../hooks/useLocale';
-import type { SubmitProblem } from '../../hooks/useReports';
+import type { SubmitProblem } from '../../hooks/useReportForm';
 import { STATUS_LOOKS } from '../station/Facts';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Field } from '../ui/Field';

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { stationCurrency } from '../../domain/prices';
 import type { PricedStation } from '../../domain/station';
-import { goBack } from '../../hooks/useNavigationActions';
-import { useReportForm } from '../../hooks/useReports';
 import { useStation } from '../../hooks/useDataset';
+import { goBack } from '../../hooks/useNavigationActions';
+import { useReportForm } from '../../hooks/useReportForm';
 import { stationName } from '../../i18n/describe';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { CircleCheckIcon, CircleXIcon } from '../ui/icons';

@@ -6,7 +6,7 @@ import { Platform, View } from 'react-native';
 
 import { openStation } from '../../hooks/useNavigationActions';
 import type { Hit } from '../../search/types';
-import { useScrollPadding } from '../shell/Screen';
+import { useScrollPadding } from '../shell/ScrollBody';
 import { StationItem } from '../station/StationItem';
 import { SectionTitle } from '../ui/Section';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { clearFilters } from '../../hooks/useFilters';
+import type { Found } from '../../hooks/useFound';
 import { useFormats } from '../../hooks/useLocale';
 import { openStation } from '../../hooks/useNavigationActions';
 import { widen } from '../../hooks/useSearch';
-import type { Found } from '../../hooks/useSearch';
 import { joined, stationName } from '../../i18n/describe';
 import { StationItem } from '../station/StationItem';
 import { Button } from '../ui/Button';

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAfterPause } from '../../hooks/useAfterPause';
+import type { Found } from '../../hooks/useFound';
 import { useFormats } from '../../hooks/useLocale';
 import { targetKey } from '../../hooks/useSearch';
-import type { Found } from '../../hooks/useSearch';
 import { CardList } from './CardList';
 import type { Entry } from './CardList';
 import { NoResults } from './NoResults';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatPosition } from '../../domain/geo';
+import type { Found } from '../../hooks/useFound';
 import { useFormats } from '../../hooks/useLocale';
-import type { Found } from '../../hooks/useSearch';
 import { useDevicePosition } from '../../hooks/useWhereabouts';
 import { joined } from '../../i18n/describe';
 import { placeName } from '../../i18n/places';

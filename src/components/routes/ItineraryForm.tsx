@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CORRIDOR_KM, MAX_VIAS } from '../../domain/routing';
-import type { Stop } from '../../domain/savedRoute';
+import type { Slot, Stop } from '../../domain/savedRoute';
 import { setCorridor, setStop, useDraft, useStart } from '../../hooks/usePlanner';
-import type { Slot } from '../../hooks/usePlanner';
+import { slotName } from '../../i18n/names';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { FlagIcon, LocateFixedIcon, MapPinIcon, PlusIcon, XIcon } from '../ui/icons';
@@ -13,7 +13,6 @@ import { KmSlider } from '../ui/KmSlider';
 import { Row } from '../ui/Row';
 import { RowGroup, Section } from '../ui/Section';
 import { Type } from '../ui/Type';
-import { slotName } from './StopScreen';
 
 function pick(slot: Slot): void {
   router.navigate({ pathname: '/stop/[slot]', params: { slot } });

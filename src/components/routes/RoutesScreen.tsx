@@ -6,7 +6,8 @@ import { View } from 'react-native';
 
 import type { SavedRoute } from '../../domain/savedRoute';
 import { addRoute, deleteRoute, useSavedRoutes } from '../../hooks/useRoutes';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PlusIcon, RouteIcon } from '../ui/icons';

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +5,19 @@ import { View } from 'react-native';
 
 import { formatPosition } from '../../domain/geo';
 import type { LatLon } from '../../domain/geo';
+import type { Slot } from '../../domain/savedRoute';
 import { useLeaveOnce } from '../../hooks/useNavigationActions';
 import { setStop } from '../../hooks/usePlanner';
-import type { Slot } from '../../hooks/usePlanner';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { locate, useIsLocating, useLocationProblem } from '../../hooks/useWhereabouts';
+import { slotName } from '../../i18n/names';
 import { placeName } from '../../i18n/places';
 import { readPosition } from '../../search/position';
 import type { Suggestion } from '../../search/suggestion';
 import { QueryField } from '../search/QueryField';
 import { SuggestionList } from '../search/SuggestionList';
-import { Screen, ScrollBody } from '../shell/Screen';
+import { Screen } from '../shell/Screen';
+import { ScrollBody } from '../shell/ScrollBody';
 import { Button } from '../ui/Button';
 import { CrosshairIcon, LocateFixedIcon } from '../ui/icons';
 import { Message } from '../ui/Message';
@@ -24,10 +25,6 @@ import { Select } from '../ui/Select';
 
 const KINDS = ['city', 'postal', 'street'] as const;
 const LIMIT = 12;
-
-export function slotName(t: TFunction, slot: Slot): string {
-  return typeof slot === 'number' ? t('routes.via', { number: slot + 1 }) : t(`routes.${slot}`);
-}
 
 /** Chooses one of a route's stops: the device's position, a place from search, or pasted coordinates. */
 export function StopScreen({ slot }: { slot: Slot }): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { chooseAndShow } from '../../hooks/useNavigationActions';
 import { useFinder, useVicinity } from '../../hooks/useSearch';
 import { nameIn } from '../../i18n/names';
 import { ChipRow } from '../ui/Chip';
@@ -10,7 +11,6 @@ import { Section } from '../ui/Section';
 import { Select } from '../ui/Select';
 import { Tap } from '../ui/Tap';
 import { Type } from '../ui/Type';
-import { chooseAndShow } from './Starters';
 
 const ALL = 'all';
 

@@ -4,21 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { TextInput, TextInputProps } from 'react-native';
 
-import {
-  rememberQuery,
-  setPositionField,
-  setPositionTo,
-  useSession,
-  useSettledQuery,
-} from '../../hooks/useSearch';
+import { rememberQuery, useSettledQuery } from '../../hooks/useQuery';
+import { setPositionField, setPositionTo, useSession } from '../../hooks/useSearch';
 import { readPositionFields } from '../../search/position';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { ArrowLeftRightIcon } from '../ui/icons';
 import { Message } from '../ui/Message';
+import { OtherModes } from './OtherModes';
 import { RadiusSlider } from './RadiusSlider';
+import { RecentSearches } from './RecentSearches';
 import { SearchBody } from './SearchBody';
-import { OtherModes, RecentSearches } from './Starters';
 
 /** Digits with a minus sign, which iOS's and browsers' decimal keypads lack. Any of these takes pasted text. */
 const KEYS: TextInputProps = {

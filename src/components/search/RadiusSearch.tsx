@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { searchAround, setMapPanel, useSession, useSettledQuery } from '../../hooks/useSearch';
+import { useSettledQuery } from '../../hooks/useQuery';
+import { searchAround, setMapPanel, useSession } from '../../hooks/useSearch';
 import { locate, useIsLocating } from '../../hooks/useWhereabouts';
 import { Button } from '../ui/Button';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { LocateFixedIcon, MapPinIcon } from '../ui/icons';
 import { PhoneSettingsButton, useLocationHelp } from './LocationHelp';
+import { OtherModes } from './OtherModes';
 import { RadiusSlider } from './RadiusSlider';
 import { SearchBody } from './SearchBody';
-import { OtherModes } from './Starters';
 
 function centerOnDevice(): void {
   searchAround(null);

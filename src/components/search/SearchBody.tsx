@@ -3,9 +3,11 @@ import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { useFound } from '../../hooks/useFound';
 import { openStation } from '../../hooks/useNavigationActions';
-import { rememberQuery, setMapPanel, settle, useFound } from '../../hooks/useSearch';
-import type { Query } from '../../hooks/useSearch';
+import { rememberQuery, settle } from '../../hooks/useQuery';
+import type { Query } from '../../hooks/useQuery';
+import { setMapPanel } from '../../hooks/useSearch';
 import { FilterButton } from '../filters/FilterButton';
 import { Results } from '../results/Results';
 

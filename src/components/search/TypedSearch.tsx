@@ -3,22 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  placeQuery,
-  setText,
-  unmatchedQuery,
-  useSession,
-  useSettledQuery,
-  useVicinity,
-} from '../../hooks/useSearch';
+import { chooseAndShow } from '../../hooks/useNavigationActions';
+import { placeQuery, unmatchedQuery, useSettledQuery } from '../../hooks/useQuery';
 import { useSameContent } from '../../hooks/useSameContent';
+import { setText, useSession, useVicinity } from '../../hooks/useSearch';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import type { SuggestionKind } from '../../search/suggestion';
 import { Button } from '../ui/Button';
 import { MotorwayPicker } from './MotorwayPicker';
+import { OtherModes } from './OtherModes';
 import { QueryField } from './QueryField';
+import { RecentSearches } from './RecentSearches';
 import { SearchBody } from './SearchBody';
-import { chooseAndShow, OtherModes, RecentSearches } from './Starters';
 import { SuggestionList } from './SuggestionList';
 
 const FEW = 5;

@@ -5,7 +5,8 @@ import { goBack } from '../../hooks/useNavigationActions';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchXIcon } from '../ui/icons';
-import { Screen, ScrollBody } from './Screen';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 /** For a link to a page, station or route that is not there. */
 export function NotFoundScreen({ reason }: { reason?: string }): ReactElement {

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { goBack, useOpenMenu } from '../../hooks/useNavigationActions';
 import { IconButton } from '../ui/IconButton';
@@ -38,18 +37,5 @@ export function Screen({ title, leading, trailing, children }: Props): ReactElem
         {children}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-/** The padding of whatever scrolls to the bottom of a screen or sheet: the margins, and room for the home bar. */
-export function useScrollPadding(): { paddingHorizontal: number; paddingBottom: number } {
-  return { paddingHorizontal: 16, paddingBottom: useSafeAreaInsets().bottom + 16 };
-}
-
-export function ScrollBody({ children }: PropsWithChildren): ReactElement {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useScrollPadding()}>
-      <View className="gap-5 pt-2">{children}</View>
-    </ScrollView>
   );
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 import { XIcon } from '../ui/icons';
 import { Sheet } from '../ui/Sheet';
 import { Type } from '../ui/Type';
-import { useScrollPadding } from './Screen';
+import { useScrollPadding } from './ScrollBody';
 
 const SNAP_POINTS = ['90%'];
 
