@@ -80,7 +80,7 @@ export function stationsAlong<T extends LatLon>(
       distanceKm: before + foot.share * (startKm[foot.segment + 1] - before),
     });
   }
-  return found.sort((a, b) => a.distanceKm - b.distanceKm);
+  return found.sort((a, b) => a.distanceKm - b.distanceKm || a.offRouteKm - b.offRouteKm);
 }
 
 /** Places each of a saved route's stations on its line, also one that an update has moved out of the corridor. */

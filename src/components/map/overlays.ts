@@ -22,7 +22,11 @@ export interface Overlay {
 /** Stations that would overlap cluster until they are 10 m apart; closer ones take turns under a tap. */
 const CLUSTERING = { cluster: true, clusterRadius: 50, clusterMaxZoom: 17 };
 
-export function sourceOptions(id: OverlayId): Partial<typeof CLUSTERING> {
+/** With the usual simplification, the circle would show its corners. */
+const ROUND = { tolerance: 0.05 };
+
+export function sourceOptions(id: OverlayId): Partial<typeof CLUSTERING & typeof ROUND> {
+  if (id === 'circle') return ROUND;
   return id === 'stations' ? CLUSTERING : {};
 }
 

@@ -38,7 +38,7 @@ export const ResultsHeading = memo(function ResultsHeading({ found, onShowOnMap 
 
   return (
     <View className="gap-2 pb-2">
-      <View className="flex-row flex-wrap items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full py-1">
           {any && (
             <Type role="heading" aria-live="polite" size="headline">
