@@ -26,9 +26,13 @@ function rejection(code: ReportProblem | 'hourlyLimit', currency: string): Refus
   return new Refusal(422, { code, message: messages[code] });
 }
 
-export function addReportsEndpoint(app: FastifyInstance, paths: OutputPaths, { stateDir }: Settings): void {
+export function addReportsEndpoint(
+  app: FastifyInstance,
+  paths: OutputPaths,
+  { stateDir, log }: Settings,
+): void {
   const store = openReportStore(stateDir);
-  const currencyOf = publishedCurrencies(paths);
+  const currencyOf = publishedCurrencies(paths, log);
   app.addHook('onClose', () => store.close());
 
   async function accept(submission: Submission): Promise<void> {
