@@ -44,3 +44,22 @@ export function remembered<K, V>(compute: (key: K) => V): (key: K) => V {
     return values.get(key) as V;
   };
 }
+
+/**
+ * The positions at which `groups` holds each number below `groupCount`; a negative one is in no group. Each is
+ * chained to the next, which takes far less memory than a list per group.
+ */
+export function positionsByGroup(groups: ArrayLike<number>, groupCount: number): (group: number) => number[] {
+  const first = new Int32Array(groupCount).fill(-1);
+  const next = new Int32Array(groups.length);
+  for (let at = groups.length - 1; at >= 0; at--) {
+    if (groups[at] < 0) continue;
+    next[at] = first[groups[at]];
+    first[groups[at]] = at;
+  }
+  return (group) => {
+    const positions: number[] = [];
+    for (let at = first[group]; at >= 0; at = next[at]) positions.push(at);
+    return positions;
+  };
+}

@@ -114,3 +114,24 @@ describe('any text', () => {
     fc.assert(property, { seed: 1, numRuns: 2000 });
   });
 });
+
+describe('text in the wrong field', () => {
+  it.each([
+    ['street', 'Stuttgart', 'city', 'Stuttgart'],
+    ['postal', 'Modena', 'city', 'Modena'],
+    ['city', '20153', 'postal', '20153'],
+    ['city', 'I-20153', 'postal', '20153'],
+    ['street', '20153', 'postal', '20153'],
+  ])('%s mode reads %s as a %s', (mode, text, kind, label) => {
+    expect(finder.suggest(mode, text)[0]).toMatchObject({ kind, label });
+  });
+
+  it.each([
+    ['street', 'Via Ignota, Milano'],
+    ['street', 'SS 201'],
+    ['postal', '99999'],
+    ['city', '20.153'],
+  ])('%s mode offers nothing else for %s', (mode, text) => {
+    expect(finder.suggest(mode, text)).toEqual([]);
+  });
+});

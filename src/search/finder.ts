@@ -11,6 +11,7 @@ import { MAX_QUERY_LENGTH } from './suggestion';
 import { createCityIndex } from './towns/cityIndex';
 import { joinPlaces } from './towns/places';
 import type { Finder } from './types';
+import { suggestAcrossModes } from './wrongField';
 
 export const DEFAULT_SUGGESTIONS = 8;
 
@@ -31,9 +32,10 @@ export function createFinder(stations: readonly PricedStation[], gazetteer: Gaze
     prepare(kind) {
       modes[kind]();
     },
-    suggest(kind, text, { near = null, country, limit = DEFAULT_SUGGESTIONS } = {}) {
+    suggest(kind, text, { near = null, country, limit = DEFAULT_SUGGESTIONS, finished } = {}) {
       if (text.length > MAX_QUERY_LENGTH || limit < 1) return [];
-      return modes[kind]().suggest(text, { near, country: country?.toUpperCase(), limit });
+      const scope = { near, country: country?.toUpperCase(), limit, finished };
+      return suggestAcrossModes(kind, text, (mode) => modes[mode]().suggest(text, scope)).slice(0, limit);
     },
     motorways: (near) => modes.motorway().groups(near),
     search(target, options = {}) {

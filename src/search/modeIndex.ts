@@ -6,6 +6,7 @@ export interface Scope {
   near: LatLon | null;
   country: string | undefined;
   limit: number;
+  finished?: boolean;
 }
 
 /** What each mode that takes text offers to the finder. */

@@ -2,12 +2,12 @@ import { keepShown } from '../domain/filters';
 import type { StationFilter } from '../domain/filters';
 import { distanceKm, EARTH_RADIUS_KM } from '../domain/geo';
 import type { LatLon } from '../domain/geo';
+import { RADIUS_KM } from '../domain/radius';
 import type { PricedStation } from '../domain/station';
 import { minBy } from './collections';
 import type { RadiusIndex } from './radius';
 import type { Hit, SearchOptions, SearchResult, SearchTarget } from './types';
 
-export const DEFAULT_RADIUS_KM = 25;
 /** Distances are from the device when it is this close to the searched place. */
 const DEVICE_ORIGIN_KM = 50;
 
@@ -40,7 +40,7 @@ function nearestShown(
   filter: StationFilter,
   within: RadiusIndex,
 ): Hit | null {
-  for (let km = 2 * Math.max(emptyKm, DEFAULT_RADIUS_KM); ; km *= 2) {
+  for (let km = 2 * Math.max(emptyKm, RADIUS_KM.initial); ; km *= 2) {
     const shown = within(origin, km).filter(({ station }) => filter(station) === 'shown');
     if (shown.length > 0) return minBy(shown, (hit) => hit.distanceKm);
     if (km > Math.PI * EARTH_RADIUS_KM) return null;
@@ -60,7 +60,7 @@ export function collectResult(
   const origin = originOf(target, hasOwn, options);
   const { lat, lon } = isMotorway ? origin : target;
   const center = { lat, lon };
-  const radiusKm = options.radiusKm ?? (isMotorway ? null : DEFAULT_RADIUS_KM);
+  const radiusKm = options.radiusKm ?? (isMotorway ? null : RADIUS_KM.initial);
 
   const hidden = { total: 0, unknown: 0 };
   const measure = (station: PricedStation): Hit => ({ station, distanceKm: distanceKm(origin, station) });

@@ -11,6 +11,8 @@ export interface SuggestOptions {
   near?: LatLon | null;
   country?: string;
   limit?: number;
+  /** No more will be typed, so a motorway's number is not completed. */
+  finished?: boolean;
 }
 
 export interface MotorwayGroup {

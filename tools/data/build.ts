@@ -2,7 +2,7 @@ import { tz } from '@date-fns/tz';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { Manifest } from '../../src/domain/dataset';
-import { writePlaceFiles } from '../places/writePlaceFiles';
+import { updatePlaceFiles } from '../places/updatePlaceFiles';
 import { generateSample } from '../sample/generate';
 import { dataDir, outputPaths } from '../shared/paths';
 import type { OutputPaths } from '../shared/paths';
@@ -58,8 +58,8 @@ export async function buildData({
   );
   const content = files.length > 0 ? assemble(files, report, log) : sampleContent(now);
 
-  log('Writing the towns and postal areas');
-  await writePlaceFiles(paths.bundle, sourceDir);
+  log('Checking the towns and postal areas');
+  log((await updatePlaceFiles(paths, sourceDir)) ? 'They were written anew.' : 'They are up to date.');
   const manifest = await publishDataset(content, paths, { now });
   const countries = new Set(content.stations.map((station) => station.countryCode));
   log(

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as v from 'valibot';
 
@@ -7,6 +7,7 @@ import { BUNDLED_DATASET, BUNDLED_MANIFEST } from '../../src/domain/bundle';
 import { DATASET_FORMAT, DatasetSchema, ManifestSchema, MAX_DATASET_BYTES } from '../../src/domain/dataset';
 import type { Dataset, Manifest } from '../../src/domain/dataset';
 import type { OutputPaths } from '../shared/paths';
+import { holds, readIfPresent, replaceFiles } from '../shared/replaceFiles';
 
 export type DatasetContent = Pick<Dataset, 'stations' | 'prices' | 'credits' | 'generatedAt' | 'sample'>;
 
@@ -32,17 +33,6 @@ function editionOf(dataset: Dataset, version: number): Edition {
   return { file, manifest: { version, generatedAt, stationCount, sample, bytes: file.length, sha256 } };
 }
 
-async function readIfPresent(file: string): Promise<Buffer | null> {
-  return readFile(file).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return null;
-    throw error;
-  });
-}
-
-async function holds(file: string, bytes: Buffer): Promise<boolean> {
-  return (await readIfPresent(file))?.equals(bytes) ?? false;
-}
-
 /** The version that `latest.json` names, or 0 when it is missing or damaged. */
 async function publishedVersion(paths: OutputPaths): Promise<number> {
   const text = (await readIfPresent(paths.manifest))?.toString();
@@ -62,18 +52,6 @@ async function storeEdition(dataset: Dataset, paths: OutputPaths, now: Date): Pr
   const edition = editionOf(dataset, version);
   await writeFile(paths.dataset(version), edition.file, { flag: 'wx', flush: true });
   return edition;
-}
-
-/** Writes every changed file aside first, so that a full disk replaces none, then moves them in, in order. */
-async function replaceFiles(files: [file: string, bytes: Buffer][]): Promise<void> {
-  const moves: [string, string][] = [];
-  for (const [file, bytes] of files) {
-    if (await holds(file, bytes)) continue;
-    const draft = `${file}.${process.pid}.tmp`;
-    await writeFile(draft, bytes, { flush: true });
-    moves.push([draft, file]);
-  }
-  for (const [draft, file] of moves) await rename(draft, file);
 }
 
 /** Validates a dataset, and writes it for the backend and the app. Unchanged content keeps its version. */

@@ -59,7 +59,7 @@ export function answer(finder: Finder, query: Query): Answer {
     ? finder
         .motorways(from)
         .flatMap((group) => (country && group.countryCode !== country ? [] : group.motorways))
-    : finder.suggest(mode, text, { near: from, country });
+    : finder.suggest(mode, text, { near: from, country, finished: true });
   return suggestions.length > 0
     ? { ...searchFor(finder, suggestions[0], query), suggestions }
     : emptyAnswer(null);

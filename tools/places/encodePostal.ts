@@ -1,9 +1,13 @@
 import { groupBy, mostCommon } from '../../src/search/collections';
 import { closestTo } from '../../src/search/ranking';
+import { markCodes } from '../../src/search/postal/codeMarks';
 import { areaOf } from '../../src/search/postal/postalCode';
 import { postalRow } from '../../src/search/postal/postalTable';
 import type { PostalPlace, PostalRowKind } from '../../src/search/postal/postalTable';
 import type { PostalCode } from './postalCodes';
+
+/** An area spans several districts, so `Paris 01` and `Wien, Mariahilf` would name it wrongly. */
+const DISTRICT = /(?:, | - | \d).*/;
 
 function median(values: number[]): number {
   return values.sort((a, b) => a - b)[values.length >> 1];
@@ -16,11 +20,20 @@ function centreOf(rows: PostalCode[]): PostalPlace {
   return { ...point, town: mostCommon([closestTo(point, rows), ...rows].map((row) => row.town)) };
 }
 
+function codeRow(rows: PostalCode[]): string {
+  return postalRow('code', rows[0].country, rows[0].code, centreOf(rows));
+}
+
+function areaRow(rows: PostalCode[]): string {
+  const [{ country, code }] = rows;
+  const centre = centreOf(rows.map((row) => ({ ...row, town: row.town.replace(DISTRICT, '') })));
+  return postalRow('area', country, areaOf(code, country), centre, markCodes(rows.map((row) => row.code)));
+}
+
 function rowsOf(kind: PostalRowKind, codes: readonly PostalCode[]): string[] {
   const codeOf = ({ code, country }: PostalCode): string => (kind === 'area' ? areaOf(code, country) : code);
-  return [...groupBy(codes, (row) => row.country + codeOf(row)).values()].map((rows) =>
-    postalRow(kind, rows[0].country, codeOf(rows[0]), centreOf(rows)),
-  );
+  const groups = groupBy(codes, (row) => row.country + codeOf(row));
+  return [...groups.values()].map(kind === 'area' ? areaRow : codeRow);
 }
 
 /** The text that `readPostalTable` takes, with rows of the given kinds. */

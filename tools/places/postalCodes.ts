@@ -35,15 +35,19 @@ function readTable(file: string, text: string, into: PostalCode[]): void {
   });
 }
 
-/** The codes of every table in the data folder's `places/`; none when there is no such folder. */
-export async function readPostalCodes(dataDir: string | null): Promise<PostalCode[]> {
+/** The tables in the data folder's `places/`; none when there is no such folder. */
+export async function postalTables(dataDir: string | null): Promise<string[]> {
   const dir = dataDir && path.join(dataDir, 'places');
   if (!dir || !existsSync(dir)) return [];
+  const names = (await readdir(dir)).filter((name) => TABLE_FILE.test(name));
+  return names.sort().map((name) => path.join(dir, name));
+}
+
+export async function readPostalCodes(dataDir: string | null): Promise<PostalCode[]> {
   const codes: PostalCode[] = [];
-  for (const name of (await readdir(dir)).filter((file) => TABLE_FILE.test(file)).sort()) {
-    const file = path.join(dir, name);
+  for (const file of await postalTables(dataDir)) {
     const bytes = await readFile(file);
-    readTable(file, new TextDecoder().decode(/\.gz$/i.test(name) ? gunzipSync(bytes) : bytes), codes);
+    readTable(file, new TextDecoder().decode(/\.gz$/i.test(file) ? gunzipSync(bytes) : bytes), codes);
   }
   return codes;
 }

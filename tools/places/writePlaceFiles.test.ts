@@ -6,7 +6,9 @@ import { gzipSync } from 'node:zlib';
 
 import { GAZETTEER_FILES, loadGazetteer } from '../../src/search/gazetteer';
 import { folderReader } from '../shared/bundleReader';
+import { outputPaths } from '../shared/paths';
 import { readPostalCodes } from './postalCodes';
+import { updatePlaceFiles } from './updatePlaceFiles';
 import { writePlaceFiles } from './writePlaceFiles';
 
 let dir;
@@ -52,9 +54,21 @@ it('writes place files that load, and take under 3 MB compressed', async () => {
   const bytes = names.reduce((sum, name) => sum + gzipSync(readFileSync(path.join(bundle, name))).length, 0);
   expect(bytes).toBeLessThan(3e6);
   const { towns, postal } = await loadGazetteer(folderReader(bundle));
-  expect(towns.names.length).toBeGreaterThan(53_000);
+  expect(towns.lat.length).toBeGreaterThan(53_000);
   expect([postal.area('DE', '010'), postal.code('DE', '01001')]).toEqual([
     { town: 'One', lat: 51.1, lon: 13.7 },
     null,
   ]);
 });
+
+it('writes them again only when a table has changed or a file is damaged', async () => {
+  const paths = outputPaths(path.join(dir, 'out'));
+  const update = () => updatePlaceFiles(paths, dir);
+  put('a.tsv', 'DE\t01001\tOne\t51.1\t13.7');
+  expect([await update(), await update()]).toEqual([true, false]);
+  put('a.tsv', 'DE\t01001\tTwo\t51.1\t13.7');
+  expect(await update()).toBe(true);
+  writeFileSync(path.join(paths.bundle, GAZETTEER_FILES.postal), '');
+  expect(await update()).toBe(true);
+  expect((await loadGazetteer(folderReader(paths.bundle))).postal.area('DE', '010').town).toBe('Two');
+}, 120_000);

@@ -48,3 +48,9 @@ export function compareCodes(a: MotorwayCode, b: MotorwayCode): number {
   const byText = (x: string, y: string): number => Number(x > y) - Number(x < y);
   return byText(a.letters, b.letters) || a.number - b.number || byText(a.suffix, b.suffix);
 }
+
+/** Whether typing on would turn `start` into `code`: A2 into A21, or A14 into A14dir. */
+export function continues(code: MotorwayCode, start: MotorwayCode): boolean {
+  const [whole, typed] = [code, start].map(({ number, suffix }) => number + suffix);
+  return code.letters === (start.letters || code.letters) && whole !== typed && whole.startsWith(typed);
+}

@@ -29,7 +29,7 @@ describe('motorway search', () => {
   it.each(['a7', 'A 7', 'A-7', 'BAB 7', 'bab7', 'BAB A7', 'A07', 'Autobahn A 7', 'Α7', 'А7', 'A.7'])(
     '%s is A7, once per country',
     (text) => {
-      expect(listed(text, { near: AT.hannover })).toEqual(['DE A7', 'IT A7']);
+      expect(listed(text, { near: AT.hannover, finished: true })).toEqual(['DE A7', 'IT A7']);
       expect(foundIds(finder, 'motorway', text, { near: AT.hannover })).toEqual(['de-7', 'de-7b']);
     },
   );
@@ -48,7 +48,18 @@ describe('motorway search', () => {
     expect(foundIds(finder, 'motorway', text)).toEqual([id]);
   });
 
-  it('never completes or corrects a number', () => {
+  it('offers longer numbers below the typed one while typing', () => {
+    expect(listed('A7', { near: AT.hannover })).toEqual(['DE A7', 'IT A7', 'DE A70']);
+  });
+
+  it('lists every code for the word alone, and none for marks', () => {
+    expect([listed('Autostrada', { country: 'IT' }), listed('%')]).toEqual([
+      ['IT A7', 'IT A8', 'IT A9', 'IT RA3'],
+      [],
+    ]);
+  });
+
+  it('never puts a completed or corrected number first', () => {
     expect([listed('M4'), listed('A71'), listed('A7', { country: 'ES' })]).toEqual([[], [], []]);
   });
 

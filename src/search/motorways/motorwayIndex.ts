@@ -6,10 +6,11 @@ import type { Gazetteer } from '../gazetteer';
 import type { ModeIndex } from '../modeIndex';
 import { best, closestTo, distanceScore, kmToClosest, middleOf, stationScore } from '../ranking';
 import type { Suggestion } from '../suggestion';
+import { foldKey } from '../text/fold';
 import { nearestTown } from '../towns/nearestTown';
 import { countryOf } from '../towns/townTable';
 import type { MotorwayGroup } from '../types';
-import { compareCodes, formatMotorway, motorwayText, readCodes } from './motorwayCode';
+import { compareCodes, continues, formatMotorway, motorwayText, readCodes } from './motorwayCode';
 import type { MotorwayCode } from './motorwayCode';
 
 export interface MotorwayIndex extends ModeIndex {
@@ -73,7 +74,7 @@ export function createMotorwayIndex(stations: readonly PricedStation[], gazettee
   return {
     groups: (near) => byCountry(motorways, near),
 
-    suggest(typed, { near, country, limit }) {
+    suggest(typed, { near, country, limit, finished }) {
       const words = motorwayText(typed).split(' ');
       const named = trailingCountry(words, gazetteer.countries);
       const text = (named ? words.slice(0, -named.length) : words).join(' ');
@@ -81,12 +82,14 @@ export function createMotorwayIndex(stations: readonly PricedStation[], gazettee
         [country, named?.country].every((wanted) => !wanted || wanted === countryCode),
       );
       const [wanted] = readCodes(text);
-      if (!wanted) {
-        const started = text ? inScope.filter(({ code }) => code.letters.startsWith(text)) : [];
-        return byCountry(started, near)
-          .flatMap((group) => group.motorways)
-          .slice(0, limit);
-      }
+      const listed = (fits: (code: MotorwayCode) => boolean): Suggestion[] =>
+        byCountry(
+          inScope.filter(({ code }) => fits(code)),
+          near,
+        ).flatMap((group) => group.motorways);
+      // The word for "motorway" alone leaves no text, and starts every code.
+      if (!wanted)
+        return foldKey(typed) ? listed(({ letters }) => letters.startsWith(text)).slice(0, limit) : [];
 
       const home = countryAt(near);
       const scored = inScope
@@ -100,7 +103,10 @@ export function createMotorwayIndex(stations: readonly PricedStation[], gazettee
             stationScore(members.length) +
             distanceScore(kmToClosest(near, members)),
         }));
-      return best(scored, limit).map(({ suggestion }) => suggestion);
+      const exact = best(scored, limit).map(({ suggestion }) => suggestion);
+      // A longer code never comes first, since the first suggestion may be taken unseen.
+      if (finished || exact.length === 0) return exact;
+      return [...exact, ...listed((code) => continues(code, wanted))].slice(0, limit);
     },
 
     stationsOf: ({ key }) => motorways.find(({ suggestion }) => suggestion.key === key)?.stations ?? [],

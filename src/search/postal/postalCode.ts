@@ -26,6 +26,7 @@ export function isWholeCode(code: string, country: string): boolean {
 
 /** A stored code made compact: `LV-1234` gives `1234`, and `75008 CEDEX 2` gives `75008`. */
 export function compactCode(stored: string, country: string): string {
+  if (/^\d+$/.test(stored)) return stored;
   const code = foldKey(stored).toUpperCase();
   if (isWholeCode(code, country)) return code;
   const [, sign = '', rest = code] = /^([A-Z]{1,3})(\d.*)$/.exec(code) ?? [];

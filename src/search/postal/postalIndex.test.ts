@@ -43,6 +43,10 @@ const AREAS = [
   ['CH', '4001', 'Basel', 47.56, 7.59],
   ['FI', '02100', 'Espoo', 60.18, 24.8],
   ['PL', '02100', 'Warszawa', 52.2, 20.98],
+  ['DE', '04109', 'Leipzig', 51.34, 12.37],
+  ['IT', '04100', 'Latina', 41.47, 12.9],
+  ['FR', '69001', 'Lyon 01', 45.77, 4.83],
+  ['FR', '69002', 'Lyon 02', 45.75, 4.83],
   ['GB', 'N1', 'Islington', 51.54, -0.1],
   ['GB', 'N19', 'Archway', 51.57, -0.13],
 ];
@@ -92,6 +96,16 @@ describe('postal code search', () => {
     expect(finder.search(found[0])).toMatchObject({ own: false, radiusKm: 25 });
     expect(listed('01068')).toEqual([]);
     expect(listed('106 7000')).toEqual([]);
+  });
+
+  it('puts the country that has the code before one that has only its area', () => {
+    expect(listed('04109')).toEqual(['DE 04109', 'IT 04109']);
+    expect(listed('04100')).toEqual(['IT 04100', 'DE 04100']);
+    expect(listed('04109', { near: { lat: 41.5, lon: 12.9 } })[0]).toBe('IT 04109');
+  });
+
+  it('names an area after its town, not after one of its districts', () => {
+    expect(finder.suggest('postal', '69002')).toMatchObject([{ detail: 'Lyon' }]);
   });
 
   it("reads a country's own spacing, and a British area by its outward code", () => {

@@ -9,6 +9,7 @@ import { best, distanceScore, kmToClosest, MATCH, middleOf, stationScore } from 
 import type { Suggestion } from '../suggestion';
 import { foldKey } from '../text/fold';
 import { buildKeyIndex, keyRange } from '../text/keyIndex';
+import type { KeyIndex } from '../text/keyIndex';
 import { areaOf, compactCode, formatCode, isWholeCode } from './postalCode';
 import { postalReadings } from './postalReadings';
 import type { PostalReading } from './postalReadings';
@@ -26,8 +27,10 @@ interface Candidate {
 
 const CLOSE_KM = 100;
 const TOWN_KM = 50;
-/** An area does not prove that the code exists, so it must be several times closer than a station to win. */
-const UNPROVEN_COST = 2.5;
+/** An area must be several times closer than a station to win. */
+const AREA_COST = 2.5;
+/** A code that the postal tables lack may be new, but more likely belongs to another country. */
+const UNLISTED_COST = 1.5;
 /** Of codes with no station, those in countries with many stations are a little likelier. */
 const COUNTRY_WEIGHT = 0.2;
 /** `00-950` is written the Polish way, and so is less likely to be Finnish. */
@@ -62,34 +65,42 @@ function describe(candidate: Candidate): Suggestion {
   };
 }
 
+/** The stations' positions by compact code. Within a code, those of one country lie together. */
+function indexCodes(stations: readonly PricedStation[]): KeyIndex {
+  const refsByCode = new Map<string, number[]>();
+  const positions = stations.map((_, at) => at);
+  for (const at of [...groupBy(positions, (one) => stations[one].countryCode).values()].flat()) {
+    const { postalCode, countryCode } = stations[at];
+    const code = postalCode && compactCode(postalCode, countryCode);
+    if (code) addTo(refsByCode, code, at);
+  }
+  return buildKeyIndex(refsByCode);
+}
+
 export function createPostalIndex(
   stations: readonly PricedStation[],
   { postal, countries }: Gazetteer,
   cities: () => ModeIndex,
 ): ModeIndex {
-  const byKey = new Map<string, PricedStation[]>();
-  const groups: PricedStation[][] = [];
-  const refsByCode = new Map<string, number[]>();
-  for (const station of stations) {
-    const code = station.postalCode && compactCode(station.postalCode, station.countryCode);
-    if (!code) continue;
-    const key = keyOf(station.countryCode, code);
-    if (!byKey.has(key)) {
-      addTo(refsByCode, code, groups.push([]) - 1);
-      byKey.set(key, groups[groups.length - 1]);
-    }
-    addTo(byKey, key, station);
+  const { keys, refs } = indexCodes(stations);
+  const perCountry = new Map<string, number>();
+  for (const { countryCode } of stations) perCountry.set(countryCode, (perCountry.get(countryCode) ?? 0) + 1);
+
+  function stationsWith(code: string, country: string): PricedStation[] {
+    const { start, exactEnd } = keyRange(keys, code);
+    const all = Array.from({ length: exactEnd - start }, (_, i) => stations[refs[start + i]]);
+    return all.filter((station) => station.countryCode === country);
   }
-  const { keys, refs } = buildKeyIndex(refsByCode);
-  const perCountry = groupBy(stations, (station) => station.countryCode);
 
   /** The codes of stations that equal the typed one or start with it. */
   function withStations(code: string, { near, country }: Scope): Candidate[] {
     const { start, exactEnd, end } = keyRange(keys, code);
     const found: Candidate[] = [];
-    for (let i = start; i < end; i++) {
-      const members = groups[refs[i]];
-      const { countryCode } = members[0];
+    for (let i = start, next = i; i < end; i = next) {
+      const { countryCode } = stations[refs[i]];
+      const members: PricedStation[] = [];
+      while (keys[next] === keys[i] && stations[refs[next]].countryCode === countryCode)
+        members.push(stations[refs[next++]]);
       if (country && countryCode !== country) continue;
       const km = kmToClosest(near, members);
       if (i >= exactEnd && USUALLY_WHOLE.test(code) && !country && !(near && km < CLOSE_KM)) continue;
@@ -108,13 +119,13 @@ export function createPostalIndex(
     const found = (scope.country ? [scope.country] : COUNTRY_CODES).flatMap((country): Candidate[] => {
       // A British, Irish or Maltese area is a name that people use by itself.
       const usable = isWholeCode(code, country) || (/^[A-Z]/.test(code) && areaOf(code, country) === code);
-      if (!usable || byKey.has(keyOf(country, code))) return [];
+      if (!usable || stationsWith(code, country).length > 0) return [];
       const exact = postal.code(country, code);
       const place = exact ?? postal.area(country, areaOf(code, country));
       if (!place) return [];
       const match = seemsPartial && !isClose([place]) ? MATCH.inner : MATCH.exact;
-      const likelihood =
-        COUNTRY_WEIGHT * stationScore(perCountry.get(country)?.length ?? 0) - (exact ? 0 : UNPROVEN_COST);
+      const doubt = exact ? 0 : AREA_COST + (postal.lacks(country, code) ? UNLISTED_COST : 0);
+      const likelihood = COUNTRY_WEIGHT * stationScore(perCountry.get(country) ?? 0) - doubt;
       const score = match + likelihood + distanceScore(kmToClosest(near, [place]));
       return [{ code, country, stations: [], place, isArea: !exact, score }];
     });
@@ -164,6 +175,6 @@ export function createPostalIndex(
       );
       return [...listed.values()].flat().map(describe);
     },
-    stationsOf: ({ key }) => byKey.get(key) ?? [],
+    stationsOf: ({ key, countryCode }) => stationsWith(key.slice(keyOf(countryCode, '').length), countryCode),
   };
 }

@@ -141,6 +141,15 @@ describe('street search', () => {
   });
 });
 
+it('reads an initial as the first name that it starts', () => {
+  const streets = ['Via Garibaldi Montale 2', 'Via Giuseppe Garibaldi 1'];
+  const own = createFinder(
+    streets.map((street) => station({ id: street, street })),
+    null,
+  );
+  expect(foundIds(own, 'street', 'via G. Garibaldi')).toEqual([streets[1]]);
+});
+
 it.each([
   ['Auhofstraße 12-14', 'Auhofstraße'],
   ['Hauptstr.5', 'Hauptstr.'],

@@ -7,11 +7,12 @@ import { best, closestTo, distanceScore, kmToClosest, MATCH, middleOf, stationSc
 import type { Suggestion } from '../suggestion';
 import { foldWords, spellings } from '../text/fold';
 import { builtUpKm } from '../towns/linkTown';
+import { NO_TOWN, placeKey } from '../towns/places';
 import type { Places } from '../towns/places';
 import { localNameOf, pointOf } from '../towns/townTable';
 import { fitStreet } from './fitStreet';
 import type { StreetFit } from './fitStreet';
-import { buildStreetTable } from './streetTable';
+import { buildStreetTable, WHOLE_ROAD } from './streetTable';
 import type { Street } from './streetTable';
 import { identifies, streetWords } from './streetWords';
 import type { StreetWord } from './streetWords';
@@ -56,10 +57,16 @@ export function createStreetIndex(
 ): ModeIndex {
   const table = buildStreetTable(stations, places);
 
+  function keyOf({ name, town, stations: [first] }: Street): string {
+    const where =
+      town === WHOLE_ROAD ? first.countryCode : town === NO_TOWN ? first.id : placeKey(places, town);
+    return `street:${where}:${name.meaning}`;
+  }
+
   /** How the street's town matches a span. A street just outside the named town counts as an inner match. */
   function townMatch(street: Street, { towns }: TownSpan): number | undefined {
-    const own = street.town === undefined ? undefined : towns.get(street.town);
-    if (own !== undefined || street.wholeRoad) return own;
+    const own = towns.get(street.town);
+    if (own !== undefined || street.town === WHOLE_ROAD) return own;
     for (const [row, match] of towns) {
       if (match !== MATCH.exact) break;
       if (distanceKm(street.stations[0], pointOf(places, row)) < builtUpKm(places, row)) return MATCH.inner;
@@ -80,8 +87,7 @@ export function createStreetIndex(
     const hits = findWordHits(table, words, needed, withTypos);
     const spans = findTownSpans(places, foldWords(text), words, withTypos);
     for (const { towns } of spans) {
-      for (const row of towns.keys())
-        for (const at of table.byTown.get(row) ?? []) hits.set(at, hits.get(at) ?? []);
+      for (const row of towns.keys()) for (const at of table.inTown(row)) hits.set(at, hits.get(at) ?? []);
     }
 
     const found: Candidate[] = [];
@@ -98,7 +104,7 @@ export function createStreetIndex(
         if (!fit || inTown.match + inTown.points > fit.match + fit.points) [fit, used] = [inTown, span];
       }
       if (!fit) return;
-      const standing = street.wholeRoad ? WHOLE_ROAD_POINTS : stationScore(street.stations.length);
+      const standing = street.town === WHOLE_ROAD ? WHOLE_ROAD_POINTS : stationScore(street.stations.length);
       const score = fit.match + fit.points + standing + distanceScore(kmToClosest(near, street.stations));
       found.push({ street, match: fit.match, score, span: used });
     });
@@ -107,12 +113,12 @@ export function createStreetIndex(
 
   function describe({ street, match: kind }: Candidate, { near }: Scope): Suggestion {
     const { lat, lon } =
-      street.wholeRoad && near ? closestTo(near, street.stations) : middleOf(street.stations);
+      street.town === WHOLE_ROAD && near ? closestTo(near, street.stations) : middleOf(street.stations);
     return {
-      key: street.key,
+      key: keyOf(street),
       kind: 'street',
-      label: street.label,
-      detail: street.town === undefined ? '' : localNameOf(places, street.town),
+      label: street.name.label,
+      detail: street.town < 0 ? '' : localNameOf(places, street.town),
       countryCode: street.stations[0].countryCode,
       lat,
       lon,
@@ -148,11 +154,14 @@ export function createStreetIndex(
       return [];
     },
     stationsOf(suggestion) {
-      const street = table.byKey.get(suggestion.key);
+      const meaning = suggestion.key.split(':').pop();
+      const street = table.streets.find(
+        (one) => one.name.meaning === meaning && keyOf(one) === suggestion.key,
+      );
       if (street) return street.stations;
       // A town that only stations name gets another key when they change.
       const isSame = (other: Street): boolean =>
-        other.label === suggestion.label && kmToClosest(suggestion, other.stations) < SAME_STREET_KM;
+        other.name.label === suggestion.label && kmToClosest(suggestion, other.stations) < SAME_STREET_KM;
       return table.streets.find(isSame)?.stations ?? [];
     },
   };

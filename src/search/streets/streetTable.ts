@@ -1,145 +1,105 @@
 import type { PricedStation } from '../../domain/station';
-import { addTo, remembered } from '../collections';
-import { spellings } from '../text/fold';
+import { addTo, positionsByGroup, remembered } from '../collections';
 import { buildKeyIndex } from '../text/keyIndex';
 import type { KeyIndex } from '../text/keyIndex';
-import { placeKey } from '../towns/places';
+import { NO_TOWN } from '../towns/places';
 import type { Places } from '../towns/places';
-import { COMPASS_ENDING } from './streetTypes';
+import { meaningOf, NAME_BITS, nationalRoads, parseName } from './nameFacts';
+import type { NameFacts, ParsedName } from './nameFacts';
 import { streetName } from './streetName';
 import { identifies, streetWords } from './streetWords';
-import type { StreetWord } from './streetWords';
 
-/** A street within one town, or a national road as a whole. */
+/** A street within one town, or a national road as a whole. There is about one per station, so it is kept small. */
 export interface Street {
-  position: number;
-  key: string;
-  label: string;
-  /** The town's row among the places; undefined for a whole road, or where the town is unknown. */
-  town: number | undefined;
-  wholeRoad: boolean;
-  stations: PricedStation[];
-  /** A bit for each word that identifies the street. */
-  nameBits: number;
-  /** The meanings of all words in its stations' addresses. */
-  meanings: string[];
-  /** The kinds of street that its name holds. */
-  kinds: string[];
+  name: NameFacts;
+  /** The town's row among the places, or `NO_TOWN`, or `WHOLE_ROAD`. */
+  town: number;
+  stations: readonly PricedStation[];
+  /** The meanings of the words that its stations' addresses have beyond the name. */
+  extras: readonly string[];
   /** `meaningOf` each address that says more than the name and a house number. */
-  addresses: string[];
+  addresses: readonly string[];
 }
 
 export interface StreetTable {
   streets: Street[];
   /** Words and runs of joined words. A ref holds a street's position above the bits of the words it spells. */
   index: KeyIndex;
-  byKey: Map<string, Street>;
-  byTown: Map<number, number[]>;
+  /** The positions of a town's streets. */
+  inTown(row: number): number[];
 }
 
-export const NAME_BITS = 8;
-const MAX_JOINED_WORDS = 4;
-/** Roads whose number means the same road throughout a country. */
-const NATIONAL_ROAD = /^(ss|n|rn|dn|dk)\d/;
+export const WHOLE_ROAD = -2;
+const NONE: readonly string[] = [];
 /** Italy's ministry writes a state road as `16 Adriatica, Km. 12`. */
 const BARE_STATE_ROAD = /^\d{1,3} \D+, km/i;
+const HOUSE_NUMBER = /^(?:,? (\d+))?$/;
 
-/** A name's words, and its keys: every word and every run of neighbours joined, each with the bits it spells. */
-function nameOf(label: string): { words: StreetWord[]; keys: Map<string, number> } {
-  const spelled = spellings(label).map(streetWords);
-  const keys = new Map<string, number>();
-  for (const words of spelled) {
-    let count = 0;
-    const bitOf = words.map((word) => (identifies(word) && count < NAME_BITS ? 1 << count++ : 0));
-    for (let from = 0; from < words.length; from++) {
-      let key = '';
-      let bits = 0;
-      for (let to = from; to < Math.min(words.length, from + MAX_JOINED_WORDS); to++) {
-        key += to > from && words[to].role === 'kind' ? words[to].meaning : words[to].text;
-        bits |= bitOf[to];
-        if (to === from || bits) keys.set(key, (keys.get(key) ?? 0) | bits);
-      }
-    }
-  }
-  return { words: spelled[0], keys };
-}
-
-/** The same for every way to write an address. */
-export function meaningOf(words: readonly StreetWord[]): string {
-  let meaning = '';
-  for (const word of words) if (word.role !== 'filler') meaning += word.meaning;
-  return meaning;
+function union(held: readonly string[], more: readonly string[]): readonly string[] {
+  return held.length === 0 ? more : held.concat(more.filter((word) => !held.includes(word)));
 }
 
 export function buildStreetTable(stations: readonly PricedStation[], places: Places): StreetTable {
-  const byKey = new Map<string, Street>();
-  const byTown = new Map<number, number[]>();
+  const streets: Street[] = [];
+  const positions = new Map<string, number>();
   const refsByKey = new Map<string, number[]>();
-  const readName = remembered(nameOf);
-  const townKey = remembered((town: number) => placeKey(places, town));
+  const read = remembered(streetWords);
+  const nameOf = remembered((label: string) => parseName(label, read));
+  const listOf = remembered((number: string | undefined) => (number ? [number] : NONE));
 
-  function addKey(key: string, { position }: Street, bits: number): void {
-    addTo(refsByKey, key, (position << NAME_BITS) | bits);
-  }
-
-  function streetFor(station: PricedStation, label: string, words: StreetWord[], wholeRoad: boolean): Street {
-    const town = wholeRoad ? undefined : places.rowOf.get(station);
-    const where = town === undefined ? station.id : townKey(town);
-    const key = `street:${wholeRoad ? station.countryCode : where}:${meaningOf(words)}`;
-    let street = byKey.get(key);
+  /** Adds the station to the street of that name in that town, and gives the street's position. */
+  function add(station: PricedStation, { facts, keys }: ParsedName, town: number): number {
+    const where = town === WHOLE_ROAD ? station.countryCode : town === NO_TOWN ? `id ${station.id}` : town;
+    const id = `${where}:${facts.meaning}`;
+    const at = positions.get(id) ?? streets.length;
+    const street: Street | undefined = streets[at];
     if (!street) {
-      const nameBits = (1 << Math.min(NAME_BITS, words.filter(identifies).length)) - 1;
-      const kinds = words.filter((word) => word.role === 'kind').map((word) => word.meaning);
-      street = {
-        position: byKey.size,
-        key,
-        label,
-        town,
-        wholeRoad,
-        stations: [],
-        nameBits,
-        kinds,
-        meanings: [],
-        addresses: [],
-      };
-      byKey.set(key, street);
-      if (town !== undefined) addTo(byTown, town, street.position);
+      positions.set(id, at);
+      streets.push({ name: facts, town, stations: [station], extras: NONE, addresses: NONE });
+    } else {
+      if (!street.stations.includes(station)) street.stations = street.stations.concat(station);
+      if (street.name === facts) return at;
+      street.extras = union(street.extras, facts.meanings);
     }
-    if (street.stations[street.stations.length - 1] !== station) street.stations.push(station);
-    return street;
+    keys.forEach((bits, key) => addTo(refsByKey, key, (at << NAME_BITS) | bits));
+    return at;
   }
 
-  /** `rest` holds the other words of the station's address, which find the street but need not be typed. */
-  function add(station: PricedStation, label: string, rest: StreetWord[], wholeRoad = false): Street {
-    const { words, keys } = readName(label);
-    const street = streetFor(station, label, words, wholeRoad);
-    keys.forEach((bits, key) => addKey(key, street, bits));
-    for (const word of rest) if (identifies(word) && !keys.has(word.text)) addKey(word.text, street, 0);
-    street.meanings = [
-      ...new Set(street.meanings.concat((rest.length > 0 ? rest : words).map((word) => word.meaning))),
-    ];
-    return street;
+  /** The other words of an address find the street, but need not be typed. */
+  function addRemarks(at: number, name: ParsedName, address: string, stored: string): void {
+    const street = streets[at];
+    const words = read(address);
+    const naming = words.filter(identifies);
+    for (const { text } of naming) if (!name.keys.has(text)) addTo(refsByKey, text, at << NAME_BITS);
+    const extras = words.map((word) => word.meaning).filter((word) => !street.name.meanings.includes(word));
+    street.extras = union(street.extras, extras);
+    if (naming.length > street.name.initials.length || words.some((word) => word.text === 'km'))
+      street.addresses = street.addresses.concat(
+        meaningOf(words),
+        address === stored ? [] : meaningOf(read(stored)),
+      );
   }
 
-  for (const station of stations) {
+  stations.forEach((station, position) => {
     const isStateRoad = station.countryCode === 'IT' && BARE_STATE_ROAD.test(station.street);
     const address = isStateRoad ? `SS ${station.street}` : station.street;
-    const words = streetWords(address);
-    if (words.length === 0) continue;
-    const label = streetName(address);
-    const street = add(station, label, words);
-    if (
-      words.some((word) => word.text === 'km') ||
-      words.filter(identifies).length > Math.log2(street.nameBits + 1)
-    ) {
-      street.addresses.push(meaningOf(words), meaningOf(isStateRoad ? streetWords(station.street) : words));
-    }
-    const whole = label.replace(COMPASS_ENDING, '');
-    if (whole !== label && streetWords(whole).some(identifies)) add(station, whole, []);
-    for (const { role, text } of words) {
-      if (role === 'road' && NATIONAL_ROAD.test(text)) add(station, text.toUpperCase(), [], true);
-    }
-  }
+    const label = streetName(address, read);
+    const name = nameOf(label);
+    if (name.keys.size === 0) return;
+    const town = places.rows[position];
+    const at = add(station, name, town);
+    // Most addresses are a name and a house number, and need no second reading.
+    const plain = address.startsWith(label) && HOUSE_NUMBER.exec(address.slice(label.length));
+    if (plain) streets[at].extras = union(streets[at].extras, listOf(plain[1]));
+    else addRemarks(at, name, address, station.street);
+    if (name.partOf) add(station, nameOf(name.partOf), town);
+    for (const road of plain ? name.roads : nationalRoads(read(address)))
+      add(station, nameOf(road), WHOLE_ROAD);
+  });
 
-  return { streets: [...byKey.values()], index: buildKeyIndex(refsByKey), byKey, byTown };
+  const inTown = positionsByGroup(
+    streets.map(({ town }) => town),
+    places.lat.length,
+  );
+  return { streets, index: buildKeyIndex(refsByKey), inTown };
 }

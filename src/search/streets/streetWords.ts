@@ -43,6 +43,11 @@ function roadStart(words: readonly StreetWord[]): number {
   return ROAD_LETTERS.test(words[at].meaning) && (words[at].role === 'kind' || !followsAddress) ? at : -1;
 }
 
+/** Whether a number after these words would be a road's. */
+export function takesRoadNumber(words: readonly StreetWord[]): boolean {
+  return roadStart(words) >= 0;
+}
+
 /** `auhofstr` gives `auhof` and `str`. */
 function splitJoined(word: string): [string, string] | null {
   const kind =

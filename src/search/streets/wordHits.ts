@@ -1,7 +1,7 @@
 import { MATCH } from '../ranking';
 import { keyRange } from '../text/keyIndex';
 import { allowedTypos, corrections } from '../text/typos';
-import { NAME_BITS } from './streetTable';
+import { NAME_BITS } from './nameFacts';
 import type { StreetTable } from './streetTable';
 import { identifies } from './streetWords';
 import type { StreetWord } from './streetWords';

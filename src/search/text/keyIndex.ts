@@ -41,5 +41,6 @@ export function buildKeyIndex(refsByKey: ReadonlyMap<string, readonly number[]>)
       refs.push(ref);
     }
   }
-  return { keys, refs };
+  // The copies hold no spare room.
+  return { keys: keys.slice(), refs: Int32Array.from(refs) };
 }

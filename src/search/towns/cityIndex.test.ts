@@ -44,7 +44,8 @@ describe('a town is found first, with no correction', () => {
     cases({
       München:
         'munchen; muenchen; MÜNCHEN; Mu\u0308nchen; Munich; Monaco di Baviera; Múnich; Мюнхен;  münchen ',
-      Milano: 'Mailand; Milan; Milán; Mila; 20121 Milano; Milano (MI); Milano MI; Milano, Lombardia',
+      Milano:
+        'Mailand; Milan; Milán; Mila; 20121 Milano; Milano (MI); Milano MI; Milano, Lombardia; Milano Centro',
       Plzeň: 'Plzen; Pilsen',
       Łódź: 'Lodz; ŁÓDŹ',
       Tromsø: 'Tromso; Tromsoe; Tromsö',
@@ -73,7 +74,7 @@ describe('a town is found first, with no correction', () => {
       "Reggio nell'Emilia": 'Reggio Emilia; reggio nell’emilia',
       Köln: 'Koeln; Cologne; Colonia',
       Aachen: 'Aix-la-Chapelle; Aquisgrana; Aquisgrán',
-      Wien: 'Vienna; Viena; Wien, Österreich',
+      Wien: 'Vienna; Viena; Wien, Österreich; Wien 10; Wien 10. Bezirk; Wien XXI, AT',
       Genève: 'Genf; Ginevra; Ginebra; Geneva',
       Bolzano: 'Bozen; Bolzano/Bozen; Bozen - Bolzano',
       'Biel/Bienne': 'Biel; Bienne',
@@ -82,6 +83,8 @@ describe('a town is found first, with no correction', () => {
       Frosinone: 'Frosinone, FR',
       Valencia:
         'Valencia, ES; valencia es; Valencia, España; Valencia (Spanien); Valence, Espagne; Valencia, E',
+      Paris: 'Paris 15e; Paris 1er',
+      Ii: 'Ii, FI',
       Valence: 'Valence, FR; Valence France',
     }),
   )('%s is %s', (text, name) => {
@@ -136,6 +139,19 @@ describe('ranking', () => {
     expect(suggest('MUC').map(nameOf)).not.toContain('München');
   });
 
+  it('reads capitals after a name as its country', () => {
+    expect(suggest('Bergen NO')[0].countryCode).toBe('NO');
+  });
+
+  it.each(['<b>%("x', 'b, qqqq', 'Ba (qqqq)'])('does not complete a letter or two cut from %s', (text) => {
+    expect(suggest(text).filter(({ label }) => label.length > 2)).toEqual([]);
+  });
+
+  it('corrects part of a foreign name only when nothing else fits', () => {
+    expect(suggest('Bolgona', { limit: 50 }).map(nameOf)).not.toContain('Bolton');
+    expect(suggest('Kopnehag').map(nameOf)).toContain('København');
+  });
+
   it('keeps to a country', () => {
     expect(new Set(suggest('Val', { country: 'fr' }).map((found) => found.countryCode))).toEqual(
       new Set(['FR']),
@@ -145,6 +161,10 @@ describe('ranking', () => {
 });
 
 describe('what a suggestion shows', () => {
+  it("is the town's own name when that fits the text too", () => {
+    expect(suggest('Lodz').map(({ label }) => label)).toContain('Aleksandrów Łódzki');
+  });
+
   it.each([
     ['muenchen', 'München', ''],
     ['Mailand', 'Mailand', 'Milano'],

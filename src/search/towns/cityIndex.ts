@@ -4,10 +4,11 @@ import type { Gazetteer } from '../gazetteer';
 import type { ModeIndex, Scope } from '../modeIndex';
 import { MATCH } from '../ranking';
 import type { Suggestion } from '../suggestion';
-import { isAscii } from '../text/fold';
+import { foldKey, isAscii } from '../text/fold';
 import { cityReadings } from './cityReadings';
 import { SAME_NAME_KM } from './linkTown';
 import { TownMatcher } from './matchTowns';
+import { allKeys, OTHER_NAME } from './nameKeys';
 import { markNamesakes } from './namesakes';
 import { placeKey } from './places';
 import type { Places } from './places';
@@ -15,6 +16,18 @@ import type { TownMatch } from './shortlist';
 import { countryOf, nameOfRef, namesOf, pointOf, populationOf } from './townTable';
 
 const NOT_LATIN = /[\u0370-\u052f\u10a0-\u10ff]/;
+
+/** A typo in part of a foreign name is a guess upon a guess, and is offered only when nothing else is. */
+function withoutWildGuesses(found: TownMatch[]): TownMatch[] {
+  const likelier = found.filter(({ match, ref }) => match !== MATCH.typoInPart || !(ref & OTHER_NAME));
+  return likelier.length > 0 ? likelier : found;
+}
+
+/** Whether the text starts the name, or one of its later words. */
+function startsWordOf(name: string, text: string): boolean {
+  const typed = foldKey(text);
+  return [...allKeys(name).keys()].some((key) => key.startsWith(typed));
+}
 
 export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex {
   function match(text: string, scope: Scope): TownMatch[] {
@@ -45,7 +58,9 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
     const names = namesOf(places, row);
     // Many names fold alike, so accents and other scripts choose among them.
     const asTyped = isAscii(typed) ? undefined : names.find((name) => name.toLowerCase().startsWith(typed));
-    const matched = names[nameOfRef(ref)];
+    // Text that is not a whole name is shown as the town's own name, where that fits too.
+    const isOwn = nameOfRef(ref) === 0 || (kind !== MATCH.exact && startsWordOf(names[0], typed));
+    const matched = names[isOwn ? 0 : nameOfRef(ref)];
     const label = asTyped ?? (NOT_LATIN.test(matched) && !NOT_LATIN.test(typed) ? names[0] : matched);
     const suggestion: Suggestion = {
       key: placeKey(places, row),
@@ -54,7 +69,7 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
       detail: label === names[0] ? '' : names[0],
       countryCode: countryOf(places, row),
       ...pointOf(places, row),
-      stationCount: places.stations.get(row)?.length ?? 0,
+      stationCount: places.stationsIn(row).length,
     };
     if (kind <= MATCH.typo) suggestion.corrected = true;
     return suggestion;
@@ -66,7 +81,7 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
       // Accents, where they are typed, tell `Šaľa` from `Sala`.
       const isAsTyped = ({ row }: TownMatch): boolean =>
         !isAscii(typed) && namesOf(places, row).some((name) => name.toLowerCase() === typed);
-      const found = match(text, scope);
+      const found = withoutWildGuesses(match(text, scope));
       const matches = [...found.filter(isAsTyped), ...found.filter((other) => !isAsTyped(other))];
       const suggestions = matches.map((one) => describe(one, typed));
       markNamesakes(
@@ -90,7 +105,7 @@ export function createCityIndex(places: Places, gazetteer: Gazetteer): ModeIndex
           (other) =>
             suggestion.stationCount > 0 && distanceKm(suggestion, pointOf(places, other)) < SAME_NAME_KM,
         );
-      return (row !== undefined && places.stations.get(row)) || [];
+      return row === undefined ? [] : places.stationsIn(row);
     },
   };
 }

@@ -7,7 +7,7 @@ export interface TownTable {
   /** Each ref is made by `packRef`. */
   index: KeyIndex;
   /** A town's names, apart by tabs, the local one first. */
-  names: readonly string[];
+  nameLine(town: number): string;
   /** In `UNITS_PER_DEGREE`. */
   lat: Int32Array;
   lon: Int32Array;
@@ -61,29 +61,38 @@ export function pointOf(towns: TownTable, town: number): LatLon {
 }
 
 export function namesOf(towns: TownTable, town: number): string[] {
-  return towns.names[town].split('\t');
+  return towns.nameLine(town).split('\t');
 }
 
 export function localNameOf(towns: TownTable, town: number): string {
-  const names = towns.names[town];
+  const names = towns.nameLine(town);
   const end = names.indexOf('\t');
   return end < 0 ? names : names.slice(0, end);
+}
+
+/** Where each line starts, and where one more would. Few names are ever read, so the text is not split. */
+function lineStarts(text: string): Int32Array {
+  const starts = [0];
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) starts.push(at + 1);
+  if (text) starts.push(text.length + 1);
+  return new Int32Array(starts);
 }
 
 /** `numbers` holds 32-bit integers: a ref per key, then the columns `lat`, `lon` and `facts`. */
 export function readTownTable(keyLines: string, nameLines: string, numbers: Uint8Array): TownTable {
   const keys = keyLines ? keyLines.split('\n') : [];
-  const names = nameLines ? nameLines.split('\n') : [];
-  if (numbers.length !== 4 * (keys.length + 3 * names.length)) {
+  const starts = lineStarts(nameLines);
+  const count = starts.length - 1;
+  if (numbers.length !== 4 * (keys.length + 3 * count)) {
     throw new Error('The town files do not belong together. Build the data again.');
   }
   // The copy starts at a multiple of four bytes, which a reader's buffer may not.
   const integers = new Int32Array(new Uint8Array(numbers).buffer);
   const column = (n: number): Int32Array =>
-    integers.subarray(keys.length + n * names.length, keys.length + (n + 1) * names.length);
+    integers.subarray(keys.length + n * count, keys.length + (n + 1) * count);
   return {
     index: { keys, refs: integers.subarray(0, keys.length) },
-    names,
+    nameLine: (town) => nameLines.slice(starts[town], starts[town + 1] - 1),
     lat: column(0),
     lon: column(1),
     facts: column(2),
