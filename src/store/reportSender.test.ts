@@ -183,7 +183,7 @@ test('three reports an hour for one station, counted across launches and quick t
 test('a report that cannot be stored is refused, not shown as queued', async () => {
   const app = await launch();
   phone.diskFull = true;
-  await expect(app.queueReport(report(), 'x'.repeat(20_000))).rejects.toThrow('full');
+  await expect(app.queueReport(report(), 'x'.repeat(200_000))).rejects.toThrow('full');
   expect(app.reports()).toEqual([]);
 });
 

@@ -6,7 +6,7 @@ import { install, launch } from '../../test/phone/app';
 import { phone } from '../../test/phone/phone';
 import { idsOf, stationsNamed } from '../../test/phone/records';
 
-const [FIRST, SECOND] = [stationsNamed('FIRST', 2), stationsNamed('SECOND', 100)];
+const [FIRST, SECOND] = [stationsNamed('FIRST', 2), stationsNamed('SECOND', 400)];
 
 /** Launches with no bundle, so that only what is stored can show. */
 async function storedStations() {
