@@ -1,14 +1,18 @@
-import type { FilterSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 
-type Layout = NonNullable<SymbolLayerSpecification['layout']>;
-
-export type Expression = Extract<FilterSpecification, unknown[]> & Extract<Layout['icon-image'], unknown[]>;
+/**
+ * A style expression. The specification's own type is a recursive union that takes the compiler minutes,
+ * so a test validates the layers instead.
+ */
+export type Expression = [operator: string, ...operands: unknown[]];
 export type IconLayer = Omit<SymbolLayerSpecification, 'source'>;
 
-interface IconOptions extends Pick<IconLayer, 'filter' | 'minzoom' | 'maxzoom' | 'paint'> {
+interface IconOptions extends Pick<IconLayer, 'minzoom' | 'maxzoom'> {
   image: string | Expression;
-  offset?: Layout['icon-offset'];
+  filter?: Expression;
+  offset?: [number, number] | Expression;
   size?: number;
+  paint?: { 'icon-opacity': Expression };
 }
 
 /**
@@ -16,7 +20,7 @@ interface IconOptions extends Pick<IconLayer, 'filter' | 'minzoom' | 'maxzoom' |
  * the style's glyphs, which MapTiler's style cannot fetch offline, and missing glyphs hide icons too.
  */
 export function iconLayer(id: string, { image, offset, size = 1, ...rest }: IconOptions): IconLayer {
-  return {
+  const layer: object = {
     id,
     type: 'symbol',
     ...rest,
@@ -28,4 +32,5 @@ export function iconLayer(id: string, { image, offset, size = 1, ...rest }: Icon
       'icon-ignore-placement': true,
     },
   };
+  return layer as IconLayer;
 }

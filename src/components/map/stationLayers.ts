@@ -71,7 +71,7 @@ function pinLayers(prefix: string, { image, filter, ...shared }: PinStyle): Icon
 /** Picks a value by the number of digits in a cluster's count. */
 function byDigits(valueOf: (digits: number) => string | Expression): Expression {
   const steps = Array.from({ length: COUNT_DIGITS - 1 }, (_, at) => [10 ** (at + 1), valueOf(at + 2)]);
-  return ['step', ['get', 'point_count'], valueOf(1), ...steps.flat()] as Expression;
+  return ['step', ['get', 'point_count'], valueOf(1), ...steps.flat()];
 }
 
 /** The bubble, and one layer for each decimal place of its count. */
