@@ -1,22 +1,41 @@
 import type { PartialFile } from './partialFile';
 
-/** expo-file-system is a stub on the web, so this uses the browser's private file system. */
+/**
+ * expo-file-system is a stub on the web, so this uses the browser's private file system.
+ * Appending there copies the whole file, so each part is a file of its own, named by its first byte's position.
+ */
 export async function openPartialFile(name: string): Promise<PartialFile> {
   const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle('download', { create: true });
-  for await (const entry of folder.keys()) if (entry !== name) await folder.removeEntry(entry);
-  const handle = await folder.getFileHandle(name, { create: true });
-  const size = async (): Promise<number> => (await handle.getFile()).size;
+  const downloads = await root.getDirectoryHandle('download', { create: true });
+  for await (const entry of downloads.keys())
+    if (entry !== name) await downloads.removeEntry(entry, { recursive: true });
+  const folder = await downloads.getDirectoryHandle(name, { create: true });
+
+  let content = new Blob();
+  for (;;) {
+    const part = await folder.getFileHandle(String(content.size)).then(
+      (handle) => handle.getFile(),
+      () => null,
+    );
+    if (!part?.size) break;
+    content = new Blob([content, part]);
+  }
+
   return {
-    size,
+    size: async () => content.size,
     async append(data) {
-      const position = await size();
-      const stream = await handle.createWritable({ keepExistingData: true });
-      await stream.write({ type: 'write', position, data });
+      const stream = await (
+        await folder.getFileHandle(String(content.size), { create: true })
+      ).createWritable();
+      await stream.write(data);
       await stream.close();
+      content = new Blob([content, data]);
     },
-    clear: async () => (await handle.createWritable()).close(),
-    bytes: async () => new Uint8Array(await (await handle.getFile()).arrayBuffer()),
-    text: async () => (await handle.getFile()).text(),
+    async clear() {
+      for await (const part of folder.keys()) await folder.removeEntry(part);
+      content = new Blob();
+    },
+    bytes: async () => new Uint8Array(await content.arrayBuffer()),
+    text: () => content.text(),
   };
 }

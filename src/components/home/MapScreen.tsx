@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LatLon } from '../../domain/geo';
 import { useShownStations } from '../../hooks/useFilters';
 import { useFound } from '../../hooks/useFound';
+import { useHeldWhileHidden } from '../../hooks/useHeldWhileHidden';
 import { useSettledQuery } from '../../hooks/useQuery';
 import { searchAround, setMapCenter, setMapPanel, useSession } from '../../hooks/useSearch';
 import { Notices } from '../shell/Notices';
@@ -32,7 +33,7 @@ export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const shown = useShownStations();
+  const shown = useHeldWhileHidden(useShownStations());
   const panel = useSession((session) => session.mapPanel);
   const query = useSettledQuery();
   const found = useFound(panel === 'results' ? query : null);
