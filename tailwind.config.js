@@ -7,6 +7,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives this colour to empty fields on the web.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(COLORS.light).map((role) => [role, `var(--${role})`])),
     },
     borderRadius: { sm: '8px', md: '12px', lg: '16px', xl: '24px', full: '999px' },

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
+import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Message } from './Message';
 import { Type } from './Type';
@@ -19,6 +20,7 @@ export interface InputProps extends TextInputProps {
 
 /** A text box whose label is only spoken. */
 export function Input({ label, icon, invalid, actions, onFocus, ...input }: InputProps): ReactElement {
+  const colors = useColors();
   const [focused, setFocused] = useState(false);
   const border = invalid ? 'border-bad' : focused ? 'border-accent' : 'border-card';
   return (
@@ -27,6 +29,7 @@ export function Input({ label, icon, invalid, actions, onFocus, ...input }: Inpu
       <TextInput
         {...input}
         aria-label={label}
+        placeholderTextColor={colors.muted}
 
         onFocus={(event) => {
           setFocused(true);
@@ -34,7 +37,7 @@ export function Input({ label, icon, invalid, actions, onFocus, ...input }: Inpu
         }}
         onBlur={() => setFocused(false)}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 py-2 pr-1 text-body text-ink placeholder:text-muted web:outline-none ${input.multiline ? 'min-h-[88px]' : 'min-h-11'}`}
+        className={`min-w-0 flex-1 py-2 pr-1 text-body text-ink web:outline-none ${input.multiline ? 'min-h-[88px]' : 'min-h-11'}`}
       />
       {actions}
     </View>
