@@ -31,7 +31,7 @@ test('a download goes on after a reload, from the byte where it stopped', async 
     const parts = [new Uint8Array(bytes)];
     const pull = (stream) =>
       parts.length > 0 ? stream.enqueue(parts.pop()) : stream.error(new Error('cut'));
-    window.fetch = (url, init) =>
+    window.fetch = async (url, init) =>
       /dataset\/\d/.test(url)
         ? new Response(new ReadableStream({ pull }, { highWaterMark: 0 }))
         : fetch(url, init);
