@@ -1,7 +1,6 @@
-import KDBush from 'kdbush';
-
-import { boundsAround, distanceKm } from '../../src/domain/geo';
+import { distanceKm } from '../../src/domain/geo';
 import type { LatLon } from '../../src/domain/geo';
+import { indexPoints } from '../../tools/data/nearby';
 import type { Town } from '../../tools/places/towns';
 
 const MIN_POPULATION = 20_000;
@@ -13,25 +12,14 @@ const STEP_KM = 10;
 /** A point farther than this from every village is taken for sea. The north is more thinly settled. */
 const landKm = ({ lat }: LatLon): number => (lat > 54 ? 25 : 15);
 
-function neighbourhoods<T extends LatLon>(places: readonly T[]): (center: LatLon, radiusKm: number) => T[] {
-  const index = new KDBush(places.length);
-  for (const { lon, lat } of places) index.add(lon, lat);
-  index.finish();
-  return (center, radiusKm) =>
-    index
-      .range(...boundsAround(center, radiusKm))
-      .map((i) => places[i])
-      .filter((place) => distanceKm(center, place) <= radiusKm);
-}
-
 function largeTowns(towns: readonly Town[]): Town[] {
   const large = towns
     .filter((town) => town.population >= MIN_POPULATION && !town.district)
     .sort((a, b) => b.population - a.population || a.id - b.id);
-  const around = neighbourhoods(large);
+  const around = indexPoints(large);
   const kept = new Set<Town>();
   for (const town of large) {
-    if (!around(town, SUBURB_KM).some((other) => kept.has(other))) kept.add(town);
+    if (!around(town, SUBURB_KM).some(({ item }) => kept.has(item))) kept.add(town);
   }
   return [...kept];
 }
@@ -50,19 +38,16 @@ function pointsBetween(a: LatLon, b: LatLon): LatLon[] {
  */
 export function inventRoads(towns: readonly Town[]): LatLon[][] {
   const junctions = largeTowns(towns);
-  const junctionsAround = neighbourhoods(junctions);
-  const villagesAround = neighbourhoods(towns);
+  const junctionsAround = indexPoints(junctions);
+  const villagesAround = indexPoints(towns);
   const roads: LatLon[][] = [];
 
   for (const town of junctions) {
-    const others = junctionsAround(town, MAX_ROAD_KM)
-      .filter((other) => other !== town)
-      .map((other) => ({ other, km: distanceKm(town, other) }))
-      .sort((a, b) => a.km - b.km);
-    for (const { other, km } of others) {
+    const others = junctionsAround(town, MAX_ROAD_KM).filter(({ item }) => item !== town);
+    for (const { item: other, km } of others) {
       if (other.id < town.id) continue;
       const blocked = others.some(
-        (third) => third.km < km && Math.hypot(third.km, distanceKm(third.other, other)) < km,
+        (third) => third.km < km && Math.hypot(third.km, distanceKm(third.item, other)) < km,
       );
       if (blocked) continue;
       const between = pointsBetween(town, other);
