@@ -108,3 +108,13 @@ test('a second tab, which cannot open the database, still finds stations', async
   await second.getByRole('button', { name: 'Near me' }).tap();
   await expect(second.getByText('Daytime Gas')).toBeVisible();
 });
+
+test('a sheet keeps its place when the browser scrolls a control into view', async ({ app }) => {
+  await app.open();
+  await app.button(/^Filters, \d/).tap();
+  await app.sheetOpened('Filters');
+  const top = async () => (await app.role('dialog', 'Filters').boundingBox()).y;
+  const before = await top();
+  await app.button('Reset').evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  expect(await top()).toBeCloseTo(before, -1);
+});

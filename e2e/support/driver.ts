@@ -61,14 +61,18 @@ export class Driver {
 
   async toggleFilter(name) {
     await this.button(/^Filters, \d/).tap();
+    await this.sheetOpened(this.t.nav.filters);
     await this.role('checkbox', name).tap();
     await this.closeSheet();
   }
 
   async openStation(name) {
     await this.card(name).getByTestId('name').tap();
-    await expect(this.role('dialog', name)).toBeVisible();
+    await this.sheetOpened(name);
   }
+
+  /** Under a fake clock a sliding sheet can pause, which Playwright takes for rest. It is whole only at the end. */
+  sheetOpened = (name) => expect(this.role('dialog', name)).toBeInViewport({ ratio: 0.999 });
 
   async closeSheet() {
     await this.page.getByRole('dialog').getByRole('button', { name: this.t.action.close }).tap();

@@ -1,11 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The height of the handle, which a sheet's snap points include. */
 export const HANDLE_HEIGHT = 16;
+
+/** A browser scrolls hidden overflow to a focused control, which would leave a sliding sheet out of place. */
+const CLIPPED = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle });
 
 // The library's own handle and background announce themselves as sliders.
 function Handle(): ReactElement {
@@ -30,6 +34,7 @@ export function Sheet(sheet: BottomSheetProps & { onClose(): void }): ReactEleme
       enablePanDownToClose
       enableDynamicSizing={!sheet.snapPoints}
       topInset={useSafeAreaInsets().top}
+      containerStyle={CLIPPED}
       handleComponent={Handle}
       backgroundComponent={Background}
       {...sheet}
