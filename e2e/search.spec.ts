@@ -58,6 +58,12 @@ test.describe('offline, with location denied', () => {
     await app.expectListed(['Rimini Emilia']);
   });
 
+  test('street: an address with no station leads to its town', async ({ app }) => {
+    await app.searchBy('street', 'Hauptstraße 5, Dresden');
+    await app.expectListed(['Elbe Gas']);
+    await expect(app.text(/^No station in this street\. Showing Dresden\./)).toBeVisible();
+  });
+
   test('motorway: picked or typed, with direction and kilometre', async ({ app }) => {
     await app.searchBy('motorway');
     await app.role('combobox', 'Country').selectOption('IT');

@@ -127,7 +127,7 @@ describe('text in the wrong field', () => {
   });
 
   it.each([
-    ['street', 'Via Ignota, Milano'],
+    ['street', 'Via Ignota 12'],
     ['street', 'SS 201'],
     ['postal', '99999'],
     ['city', '20.153'],

@@ -6,8 +6,10 @@ import { createMotorwayIndex } from './motorways/motorwayIndex';
 import { createPostalIndex } from './postal/postalIndex';
 import { createRadiusIndex } from './radius';
 import { collectResult } from './results';
+import { withAddressTown } from './streets/addressTown';
 import { createStreetIndex } from './streets/streetIndex';
 import { MAX_QUERY_LENGTH } from './suggestion';
+import type { Suggestion, SuggestionKind } from './suggestion';
 import { createCityIndex } from './towns/cityIndex';
 import { joinPlaces } from './towns/places';
 import type { Finder } from './types';
@@ -35,7 +37,11 @@ export function createFinder(stations: readonly PricedStation[], gazetteer: Gaze
     suggest(kind, text, { near = null, country, limit = DEFAULT_SUGGESTIONS, finished } = {}) {
       if (text.length > MAX_QUERY_LENGTH || limit < 1) return [];
       const scope = { near, country: country?.toUpperCase(), limit, finished };
-      return suggestAcrossModes(kind, text, (mode) => modes[mode]().suggest(text, scope)).slice(0, limit);
+      const ask = (mode: SuggestionKind, part = text): Suggestion[] => modes[mode]().suggest(part, scope);
+      const found = suggestAcrossModes(kind, text, ask);
+      if (kind !== 'street') return found.slice(0, limit);
+      const lookup = { places: places(), countries: known().countries, scope, suggest: ask };
+      return withAddressTown(text, found, lookup).slice(0, limit);
     },
     motorways: (near) => modes.motorway().groups(near),
     search(target, options = {}) {

@@ -24,6 +24,8 @@ export const SuggestionSchema = v.object({
   corrected: v.optional(v.boolean()),
   /** The point is only the centre of the code's postal area. */
   postalArea: v.optional(v.boolean()),
+  /** The town or code of a typed address whose street has no station. */
+  insteadOfStreet: v.optional(v.boolean()),
 });
 export type Suggestion = v.InferOutput<typeof SuggestionSchema>;
 export type SuggestionKind = Suggestion['kind'];

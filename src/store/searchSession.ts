@@ -97,7 +97,8 @@ export function widen(): void {
 
 /** Makes a suggestion or a recent search the current one. */
 export function choose(target: SearchTarget): void {
-  const place = target.kind === 'point' ? target : { ...target, corrected: undefined };
+  const place =
+    target.kind === 'point' ? target : { ...target, corrected: undefined, insteadOfStreet: undefined };
   remember(place);
   if (place.kind === 'point') return setPositionTo(place);
   const { texts, chosen } = searchStore.getState();

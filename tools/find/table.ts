@@ -22,13 +22,15 @@ function stationRows(stations: FoundStation[]): string[] {
   return columns([['km', 'Name', 'Street', 'Code', 'City', 'Country', 'Id'], ...rows]);
 }
 
-function title({ label, detail, nearTown, countryCode, corrected, postalArea }: Suggestion): string {
+function title(place: Suggestion): string {
+  const { label, detail, nearTown, countryCode, corrected, postalArea, insteadOfStreet } = place;
   const notes = [
     detail,
     nearTown && `near ${nearTown}`,
     countryCode,
     corrected && 'corrected',
     postalArea && 'postal area',
+    insteadOfStreet && 'no station in that street',
   ];
   return `${label} (${notes.filter(Boolean).join(', ')})`;
 }

@@ -7,7 +7,7 @@ const WHOLE_CODES = new Map(
 );
 const SIGNS = readCountryNames();
 const BRITISH = ['GB', 'GG', 'GI', 'IM', 'JE'];
-const AREA_LENGTH = 3;
+export const AREA_LENGTH = 3;
 
 /** Where a country parts a whole code, counted from its end, and with what. */
 const SPACING: Record<string, [number, string]> = {

@@ -128,16 +128,69 @@ describe('street search', () => {
     expect(finder.suggest('street', text)[0]).toMatchObject({ label, corrected: true });
   });
 
-  it.each(['SS17', 'ss1', 'via emilia wien', 'Bahnhofstraße'])(
-    'does not pass another street off as %s',
-    (text) => {
-      expect(finder.suggest('street', text)).toEqual([]);
-    },
-  );
+  it.each(['SS17', 'ss1', 'Bahnhofstraße'])('does not pass another street off as %s', (text) => {
+    expect(finder.suggest('street', text)).toEqual([]);
+  });
+
+  it.each([
+    ['Hauptstraße 5, Dresden', 'Dresden'],
+    ['hauptstr 5 dresden', 'Dresden'],
+    ['Hauptstraße Dresden', 'Dresden'],
+    ['Dresden, Hauptstraße 5', 'Dresden'],
+    ['Dresden Hauptstraße', 'Dresden'],
+    ['Hauptstraße 5, Dresd', 'Dresden'],
+    ['Hauptstraße 5, Drseden', 'Dresden'],
+    ['Unter den Linden 1, Berlin, Deutschland', 'Berlin'],
+    ['Kaiserstraße 3, Frankfurt am Main', 'Frankfurt am Main'],
+    ['via emilia wien', 'Wien'],
+    ['via emilia, wien', 'Wien'],
+    ['Via Ignota 12/a Modena (MO)', 'Modena'],
+    ['Via Ignota 1200 Modena', 'Modena'],
+    ['milano via ignota', 'Milano'],
+    ['12 rue de Rivoli Paris', 'Paris'],
+    ['10 Downing Street, London', 'London'],
+  ])('gives the town of %s, where no station is in that street', (text, label) => {
+    expect(finder.suggest('street', text)[0]).toMatchObject({ kind: 'city', label, insteadOfStreet: true });
+  });
+
+  it.each([
+    'Via Ugo da Carpi',
+    'Via Ignota 12 bis',
+    'Via Ignota 1200',
+    'Essen Straße',
+    'Lincoln Memorial Road',
+  ])('reads no town into %s', (text) => {
+    expect(finder.suggest('street', text)).toEqual([]);
+  });
+
+  it('puts a corrected street of the named town before the town', () => {
+    const kinds = finder.suggest('street', 'via emlia, modena').map(({ kind, label }) => `${kind} ${label}`);
+    expect(kinds.slice(0, 2)).toEqual(['street Via Emilia', 'city Modena']);
+  });
 
   it('puts the near street first, whatever the house number, and names its town', () => {
     const towns = finder.suggest('street', 'via emilia 12', { near: AT.modena }).map((found) => found.detail);
     expect(towns).toEqual(['Modena', 'Bologna']);
+  });
+});
+
+describe('a postal code in an address', () => {
+  const stations = [
+    station({ id: 'modena', street: 'Via Emilia 1', postalCode: '41121', city: 'Modena', ...AT.modena }),
+    station({ id: 'milano', street: 'Via Emilia 1', postalCode: '20153', city: 'Milano', ...AT.milano }),
+  ];
+  const own = createFinder(stations, null);
+
+  it('chooses among streets of one name', () => {
+    expect(foundIds(own, 'street', 'Via Emilia 5, 41123', { near: AT.milano })).toEqual(['modena']);
+  });
+
+  it.each(['Via Ignota 5, 41121', 'Via Ignota 5, 41121 Modena'])('stands in for the street in %s', (text) => {
+    expect(own.suggest('street', text)[0]).toMatchObject({
+      kind: 'postal',
+      label: '41121',
+      insteadOfStreet: true,
+    });
   });
 });
 

@@ -3,6 +3,7 @@ import type { PricedStation } from '../../domain/station';
 import { trailingCountry } from '../countryNames';
 import type { CountryNames } from '../countryNames';
 import type { ModeIndex, Scope } from '../modeIndex';
+import { AREA_LENGTH } from '../postal/postalCode';
 import { best, closestTo, distanceScore, kmToClosest, MATCH, middleOf, stationScore } from '../ranking';
 import type { Suggestion } from '../suggestion';
 import { foldWords, spellings } from '../text/fold';
@@ -90,6 +91,13 @@ export function createStreetIndex(
       for (const row of towns.keys()) for (const at of table.inTown(row)) hits.set(at, hits.get(at) ?? []);
     }
 
+    // A long street has several postal codes, which start alike.
+    const codes = words.filter(({ role, text }) => role === 'number' && text.length > AREA_LENGTH);
+    const hasCode = ({ postalCode }: PricedStation): boolean =>
+      codes.some(
+        ({ text }) => text.length === postalCode.length && postalCode.startsWith(text.slice(0, AREA_LENGTH)),
+      );
+
     const found: Candidate[] = [];
     hits.forEach((wordHits, at) => {
       const street = table.streets[at];
@@ -105,7 +113,9 @@ export function createStreetIndex(
       }
       if (!fit) return;
       const standing = street.town === WHOLE_ROAD ? WHOLE_ROAD_POINTS : stationScore(street.stations.length);
-      const score = fit.match + fit.points + standing + distanceScore(kmToClosest(near, street.stations));
+      const inCode = codes.length > 0 && street.town !== WHOLE_ROAD && street.stations.some(hasCode);
+      const where = (inCode ? TOWN_POINTS : 0) + distanceScore(kmToClosest(near, street.stations));
+      const score = fit.match + fit.points + standing + where;
       found.push({ street, match: fit.match, score, span: used });
     });
     return found;
