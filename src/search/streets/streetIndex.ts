@@ -1,4 +1,3 @@
-import { distanceKm } from '../../domain/geo';
 import type { PricedStation } from '../../domain/station';
 import { trailingCountry } from '../countryNames';
 import type { CountryNames } from '../countryNames';
@@ -10,7 +9,7 @@ import { foldWords, spellings } from '../text/fold';
 import { builtUpKm } from '../towns/linkTown';
 import { NO_TOWN, placeKey } from '../towns/places';
 import type { Places } from '../towns/places';
-import { localNameOf, pointOf } from '../towns/townTable';
+import { kmToTown, localNameOf } from '../towns/townTable';
 import { fitStreet } from './fitStreet';
 import type { StreetFit } from './fitStreet';
 import { buildStreetTable, WHOLE_ROAD } from './streetTable';
@@ -70,7 +69,7 @@ export function createStreetIndex(
     if (own !== undefined || street.town === WHOLE_ROAD) return own;
     for (const [row, match] of towns) {
       if (match !== MATCH.exact) break;
-      if (distanceKm(street.stations[0], pointOf(places, row)) < builtUpKm(places, row)) return MATCH.inner;
+      if (kmToTown(places, row, street.stations[0]) < builtUpKm(places, row)) return MATCH.inner;
     }
     return undefined;
   }

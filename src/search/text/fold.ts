@@ -4,6 +4,7 @@ const NOT_ASCII = /[^\x20-\x7e]/;
 const FOREIGN_LETTER = /[οαε]υ|[^\x20-\x7e]/g;
 const MARKS = /[\p{M}\p{Cf}]/gu;
 const ASCII_WORD = /[a-z0-9]+/g;
+const PLAIN_WORD = /^[A-Za-z0-9]*$/;
 const ANY_WORD = /[\p{L}\p{N}]+/gu;
 
 const HABITS = OTHER_HABITS.map((letters) => ({
@@ -28,7 +29,7 @@ export function foldWords(text: string): string[] {
 
 /** The folded words, joined, so that spaces, hyphens and apostrophes make no difference. */
 export function foldKey(text: string): string {
-  return foldWords(text).join('');
+  return PLAIN_WORD.test(text) ? text.toLowerCase() : foldWords(text).join('');
 }
 
 /** The text, then its other usual spellings: `Köln` gives `Köln` and `koeln`. */

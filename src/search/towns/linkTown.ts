@@ -1,11 +1,10 @@
-import { distanceKm } from '../../domain/geo';
 import type { LatLon } from '../../domain/geo';
 import { foldKey, foldWords } from '../text/fold';
-import { LAST, lowerBound } from '../text/keyIndex';
+import { lowerBound } from '../text/keyIndex';
 import { CONNECTIVES, SAINTS, TOWN_TITLES } from '../text/smallWords';
 import { allowedTypos, corrections } from '../text/typos';
 import { INNER, OTHER_NAME, shortNames, wholeKeys } from './nameKeys';
-import { FACTS_COUNTRY_SHIFT, packCountry, pointOf, populationOf, REF_TOWN_SHIFT } from './townTable';
+import { FACTS_COUNTRY_SHIFT, packCountry, kmToTown, populationOf, REF_TOWN_SHIFT } from './townTable';
 import type { TownTable } from './townTable';
 
 /** A station can lie this far from the centre of the municipality that it names. */
@@ -41,18 +40,18 @@ const SAME_NAME: Leeway = { km: SAME_NAME_KM, reaches: 5 };
 const NEARBY: Leeway = { km: 8, reaches: 1 };
 const WITHIN: Leeway = { km: 0, reaches: 1 };
 
-function closestNamed(towns: TownTable, texts: Iterable<string>, site: Site, leeway: Leeway): number | null {
+function closestNamed(towns: TownTable, texts: string[], site: Site, leeway: Leeway): number | null {
   const { keys, refs } = towns.index;
   const country = packCountry(site.countryCode);
   let closest: number | null = null;
   let lowest = Infinity;
-  for (const text of texts) {
-    const stop = leeway.partly ? text + LAST : text;
-    for (let i = lowerBound(keys, text); keys[i] <= stop; i++) {
+  for (let at = 0; at < texts.length; at++) {
+    const text = texts[at];
+    for (let i = lowerBound(keys, text); leeway.partly ? keys[i]?.startsWith(text) : keys[i] === text; i++) {
       const ref = refs[i];
       const town = ref >> REF_TOWN_SHIFT;
       if (towns.facts[town] >> FACTS_COUNTRY_SHIFT !== country || (ref & INNER && !leeway.partly)) continue;
-      const distance = distanceKm(site, pointOf(towns, town));
+      const distance = kmToTown(towns, town, site);
       const reach = builtUpKm(towns, town);
       const cost = (distance / reach + 1) * (ref & OTHER_NAME ? 2 : 1);
       if (cost < lowest && distance <= leeway.km + leeway.reaches * reach) {
@@ -73,7 +72,7 @@ export function linkTown(towns: TownTable, name: string, site: Site): number | n
   if (!key) return null;
   const named =
     closestNamed(towns, [key], site, NEARBY) ??
-    closestNamed(towns, wholeKeys(name).keys(), site, SAME_NAME) ??
+    closestNamed(towns, [...wholeKeys(name).keys()], site, SAME_NAME) ??
     closestNamed(towns, shortNames(name).map(foldKey), site, NEARBY) ??
     closestNamed(towns, partsOf(name), site, NEARBY);
   if (named !== null || allowedTypos(key) === 0) return named;

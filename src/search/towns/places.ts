@@ -9,11 +9,11 @@ import { builtUpKm, linkTown, SAME_NAME_KM } from './linkTown';
 import { allKeys, wholeKeys } from './nameKeys';
 import {
   countryOf,
+  kmToTown,
   localNameOf,
   MAX_NAMES,
   packFacts,
   packRef,
-  pointOf,
   REF_TOWN_SHIFT,
   UNITS_PER_DEGREE,
 } from './townTable';
@@ -49,24 +49,25 @@ interface Link {
   site: PricedStation;
   ref: number | null;
   row: number;
+  /** The link before it that has the same name. */
+  namesake: Link | undefined;
 }
 
 /** The links, and each station's own by its position. */
 function linkStations(towns: TownTable, stations: readonly PricedStation[]): [Link[], (Link | null)[]] {
   const links: Link[] = [];
-  const byName = new Map<string, Link[]>();
+  const byName = new Map<string, Link>();
   const linkOf = stations.map((station) => {
     const name = station.city || station.nearTown;
     if (!name) return null;
-    const known = byName
-      .get(name)
-      ?.find(
-        ({ site }) => site.countryCode === station.countryCode && distanceKm(site, station) < SAME_LINK_KM,
-      );
-    if (known) return known;
+    const namesake = byName.get(name);
+    for (let known = namesake; known; known = known.namesake) {
+      const { site } = known;
+      if (site.countryCode === station.countryCode && distanceKm(site, station) < SAME_LINK_KM) return known;
+    }
     const ref = linkTown(towns, name, station);
-    const link = { name, site: station, ref, row: ref === null ? NO_TOWN : ref >> REF_TOWN_SHIFT };
-    addTo(byName, name, link);
+    const link = { name, site: station, ref, row: ref === null ? NO_TOWN : ref >> REF_TOWN_SHIFT, namesake };
+    byName.set(name, link);
     links.push(link);
     return link;
   });
@@ -166,5 +167,5 @@ function scoreRows(ownRows: Int32Array, rowCount: number): Float32Array {
 /** A station with no city counts for the town that it is near only when it lies among that town's streets. */
 function liesIn(table: TownTable, row: number, station: PricedStation): boolean {
   if (row === NO_TOWN) return false;
-  return station.city !== '' || distanceKm(station, pointOf(table, row)) <= builtUpKm(table, row);
+  return station.city !== '' || kmToTown(table, row, station) <= builtUpKm(table, row);
 }

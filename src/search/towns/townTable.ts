@@ -51,13 +51,22 @@ export function countryOf(towns: TownTable, town: number): string {
   return String.fromCharCode(letters >> 8, letters & 255);
 }
 
+const POPULATIONS = Array.from({ length: SIZE_MASK + 1 }, (_, size) => 10 ** (size / SIZE_PER_DECADE));
+
 /** Roughly: within 4%. */
 export function populationOf(towns: TownTable, town: number): number {
-  return 10 ** ((towns.facts[town] & SIZE_MASK) / SIZE_PER_DECADE);
+  return POPULATIONS[towns.facts[town] & SIZE_MASK];
 }
 
 export function pointOf(towns: TownTable, town: number): LatLon {
   return { lat: towns.lat[town] / UNITS_PER_DEGREE, lon: towns.lon[town] / UNITS_PER_DEGREE };
+}
+
+/** On a flat earth, which is exact enough within a town's reach and several times quicker. */
+export function kmToTown(towns: TownTable, town: number, { lat, lon }: LatLon): number {
+  const north = towns.lat[town] - lat * UNITS_PER_DEGREE;
+  const east = (towns.lon[town] - lon * UNITS_PER_DEGREE) * Math.cos(lat * RADIANS);
+  return KM_PER_UNIT * Math.sqrt(north * north + east * east);
 }
 
 export function namesOf(towns: TownTable, town: number): string[] {
