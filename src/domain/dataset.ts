@@ -60,10 +60,10 @@ export function isStale({ generatedAt }: DatasetMeta, now: Date): boolean {
   return now.getTime() - Date.parse(generatedAt) > milliseconds({ days: 14 });
 }
 
+/** Adds the prices to the given stations themselves, since copying thousands of them would hold up the screen. */
 export function attachPrices(stations: readonly Station[], prices: readonly Price[]): PricedStation[] {
-  const byId = new Map<string, PricedStation>();
-  // Babel turns a spread into a helper that is several times slower.
-  for (const station of stations) byId.set(station.id, Object.assign({}, station, { prices: [] }));
+  const priced = stations.map((station): PricedStation => Object.assign(station, { prices: [] }));
+  const byId = new Map(priced.map((station) => [station.id, station]));
   for (const price of prices) byId.get(price.stationId)?.prices.push(price);
-  return [...byId.values()];
+  return priced;
 }

@@ -20,26 +20,31 @@ function point(at: LatLon, properties: GeoJsonProperties): Feature {
   return shape({ type: 'Point', coordinates: toLngLat(at) }, properties);
 }
 
-/** A property is left out where it does not apply, which keeps thousands of features small. */
+/**
+ * Turns stations into features, each only once, so that a change of filter costs little. A property is left out
+ * where it does not apply, which keeps thousands of features small.
+ */
 export function stationFeatures(
-  stations: readonly PricedStation[],
   priceOf: MapCanvasProps['priceOf'],
-): FeatureCollection {
+): (stations: readonly PricedStation[]) => FeatureCollection {
   const tags = new Map<string, GeoJsonProperties>();
-  return collect(
-    stations.map((station) => {
-      const properties: GeoJsonProperties = { id: station.id, status: station.status };
-      if (station.open24h) properties.open24h = true;
-      if (hasPromotion(station)) properties.promotion = true;
-      const price = priceOf(station);
-      if (price) {
-        const key = `${price.old}${price.text}`;
-        if (!tags.has(key)) tags.set(key, priceTag(price));
-        Object.assign(properties, tags.get(key));
-      }
-      return point(station, properties);
-    }),
-  );
+  const features = new WeakMap<PricedStation, Feature>();
+
+  function featureOf(station: PricedStation): Feature {
+    const properties: GeoJsonProperties = { id: station.id, status: station.status };
+    if (station.open24h) properties.open24h = true;
+    if (hasPromotion(station)) properties.promotion = true;
+    const price = priceOf(station);
+    if (price) {
+      const key = `${price.old}${price.text}`;
+      if (!tags.has(key)) tags.set(key, priceTag(price));
+      Object.assign(properties, tags.get(key));
+    }
+    const feature = point(station, properties);
+    features.set(station, feature);
+    return feature;
+  }
+  return (stations) => collect(stations.map((station) => features.get(station) ?? featureOf(station)));
 }
 
 /** The place at a distance and a bearing (in radians) from the centre, on the sphere. */

@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { createExpression, featureFilter, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
 import images from '../../../generated/map/images.json';
+import metrics from '../../../generated/map/metrics.json';
 import { station } from '../../../test/stations';
 import { COUNTRY_CODES } from '../../domain/countries';
 import { countryCurrency, priceCap } from '../../domain/currencies';
@@ -35,7 +36,7 @@ function drawn(layers, { properties }, zoom = 12) {
     });
 }
 
-const featureOf = (fields, price = null) => stationFeatures([station(fields)], () => price).features[0];
+const featureOf = (fields, price = null) => stationFeatures(() => price)([station(fields)]).features[0];
 const names = (icons) => icons.map(({ image }) => image);
 
 /** Reads the images of one family from left to right. */
@@ -106,6 +107,13 @@ test.each(LANGUAGES)('in %s the highest price of every currency is spelled in fu
       text.replace(/\s/g, ''),
     );
   }
+});
+
+test('the characters of a price stand side by side, around the middle of the pin', () => {
+  const [, , ...characters] = drawn(LAYERS.stations, featureOf({}, { text: '111', old: false }));
+  expect(characters.map(({ x }) => x)).toEqual(
+    [-1, 0, 1].map((place) => expect.closeTo(place * metrics.advances['1'], 0.7)),
+  );
 });
 
 test('an old price is greyed', () => {

@@ -1,7 +1,7 @@
 import metrics from '../../../generated/map/metrics.json';
 import { iconLayer } from './iconLayer';
 import type { Expression, IconLayer } from './iconLayer';
-import { TAG_CHARACTERS } from './priceTag';
+import { TAG_CHARACTERS, tagCharacter } from './priceTag';
 
 /** From this zoom on a station is a pin with its price, and below it a dot. A 25 km circle fits at about 8.5. */
 export const PIN_ZOOM = 8;
@@ -10,8 +10,6 @@ const COUNT_DIGITS = 5;
 const HEAD_Y = -metrics.pinHeadHeight;
 const TAG_Y = HEAD_Y - 25;
 const OLD_PRICE_OPACITY = 0.66;
-/** Beyond any character's distance from the middle of its tag. */
-const REACH = 100;
 
 const offset = (x: number, y: number): Expression => ['literal', [x, y]];
 
@@ -32,23 +30,15 @@ function pinLayers(prefix: string, { image, filter, ...shared }: PinStyle): Icon
       image: `badge-${name}`,
       offset: [x, HEAD_Y + 9],
     });
-  const character = (slot: number): IconLayer =>
-    iconLayer(`${prefix}-price-${slot}`, {
+  const character = (slot: number): IconLayer => {
+    const { present, ...placed } = tagCharacter(slot, TAG_Y);
+    return iconLayer(`${prefix}-price-${slot}`, {
       ...shared,
-      filter: having(`c${slot}`),
-      image: ['concat', 'char-', ['to-string', ['get', `c${slot}`]]],
-      // No expression builds an array, but this one maps x to [x, TAG_Y].
-      offset: [
-        'interpolate',
-        ['linear'],
-        ['get', `x${slot}`],
-        -REACH,
-        offset(-REACH, TAG_Y),
-        REACH,
-        offset(REACH, TAG_Y),
-      ],
+      ...placed,
+      filter: ['all', filter, present],
       paint: { 'icon-opacity': ['case', ['has', 'old'], OLD_PRICE_OPACITY, 1] },
     });
+  };
   return [
     iconLayer(`${prefix}-pin`, {
       ...shared,

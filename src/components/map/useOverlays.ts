@@ -16,12 +16,13 @@ export function useOverlays(props: MapCanvasProps): Overlay[] {
   const colors = MAP_COLORS[useScheme()];
 
   const layers = useMemo(() => overlayLayers(colors, selectedId), [colors, selectedId]);
+  const featuresOf = useMemo(() => stationFeatures(priceOf), [priceOf]);
   const data = {
     circle: useSameContent(circleFeatures(props.circle)),
     route: useMemo(() => routeFeatures(line), [line]),
     marks: useSameContent(markFeatures(props)),
-    stations: useMemo(() => stationFeatures(stations, priceOf), [stations, priceOf]),
-    selected: useSameContent(stationFeatures(selected ? [selected] : [], priceOf)),
+    stations: useMemo(() => featuresOf(stations), [stations, featuresOf]),
+    selected: useSameContent(featuresOf(selected ? [selected] : [])),
   };
   return OVERLAY_IDS.map((id) => ({ id, data: data[id], layers: layers[id] }));
 }
