@@ -52,6 +52,13 @@ test('a station shows every field, dials, and copies its address', async ({ app,
   );
 });
 
+test('a card warns of a position that is in doubt', async ({ app }) => {
+  await app.open('/search');
+  await app.searchBy('city', 'Gessate');
+  await expect(app.card('Nothing Known')).toContainText('Position uncertain');
+  await expect(app.card('Night Owl')).not.toContainText('Position uncertain');
+});
+
 test('"Search this area" lists the stations around where the map was dragged', async ({ app }) => {
   await app.open();
   await expect.poll(app.pins).toContain('Daytime-Gas');

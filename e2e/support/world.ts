@@ -37,7 +37,7 @@ export const STATIONS = [
   { name: 'Broken Pump', ...northOfMilan(-12), status: 'broken', open24h: true, prices: price(1.399, 45) },
   { name: 'Night Owl', ...northOfMilan(19), status: 'working', open24h: true, prices: price(1.499) },
   { name: 'Half Pressure', lat: MILAN.lat, lon: 8.93, city: 'Cisliano', status: 'limited', open24h: true },
-  { name: 'Nothing Known', lat: 45.55, lon: 9.45, nearTown: 'Gessate' },
+  { name: 'Nothing Known', lat: 45.55, lon: 9.45, nearTown: 'Gessate', positionInDoubt: true },
   {
     name: 'Piacenza Rest',
     ...onRoad(0.3),

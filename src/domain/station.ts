@@ -65,6 +65,8 @@ export const StationSchema = v.object({
   motorwayDirection: v.optional(v.string()),
   motorwayKm: v.optional(v.number()),
   hasBiomethane: v.optional(v.boolean()),
+  /** Its source puts it inside one city and names another, far away. */
+  positionInDoubt: v.optional(v.boolean()),
 });
 export type Station = v.InferOutput<typeof StationSchema>;
 

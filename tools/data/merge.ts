@@ -7,7 +7,7 @@ import type { Match } from './match';
 import type { Fields, ReportProblem } from './records';
 import { newest } from './sources/values';
 import { tidyFields } from './tidy/fields';
-import { closestTown, doubtAboutPosition } from './surroundings';
+import { closestTown, doubtAboutPosition, liesInInnerCity } from './surroundings';
 
 /** Lays a stronger record's fields over the weaker ones', and drops what they make untrue. */
 function overlay(weaker: Fields, stronger: Fields): Fields {
@@ -32,6 +32,8 @@ export function mergeStation({ id, records }: Match, report: ReportProblem): Sta
   const doubt = doubtAboutPosition(station);
   const placedBy = records.findLast(({ fields: { lat } }) => lat !== undefined);
   if (doubt && placedBy) report(placedBy.where, `${doubt}; ${id} is kept, so check its position`);
+  // In the countryside, the cause is as often a large municipality or an unlisted village of the same name.
+  if (doubt && liesInInnerCity(station)) station.positionInDoubt = true;
 
   const town = station.city ? null : closestTown(station);
   if (town) station.nearTown = town.name;

@@ -49,7 +49,7 @@ export interface Source {
 }
 
 /** A field that is absent is unknown to the source. One that holds its empty value was cleared on purpose. */
-export type Fields = Partial<Omit<Station, 'id' | 'sources' | 'nearTown'>>;
+export type Fields = Partial<Omit<Station, 'id' | 'sources' | 'nearTown' | 'positionInDoubt'>>;
 
 /** With no currency, a price is in that of its station's country. */
 export type SourcePrice = Pick<Price, 'gasType' | 'amount' | 'reportedAt'> & { currency?: string };

@@ -8,6 +8,7 @@ import type { FindNearby } from './nearby';
 const MIN_POPULATION = 1000;
 const MAX_KM_TO_ANY_TOWN = 150;
 const MAX_KM_TO_OWN_CITY = 25;
+const INNER_CITY = { km: 5, population: 50_000 };
 
 interface Gazetteer {
   findNearby: FindNearby<Town>;
@@ -36,6 +37,13 @@ export function closestTown(station: Station): Town | null {
     if (found) return found.item;
   }
   return null;
+}
+
+/** A geocoder that misses an address tends to answer with a point in the nearest large city. */
+export function liesInInnerCity(station: Station): boolean {
+  return gazetteer()
+    .findNearby(station, INNER_CITY.km)
+    .some(({ item }) => item.population >= INNER_CITY.population);
 }
 
 /** Why a station's position does not fit its country or its city, or null when nothing speaks against it. */

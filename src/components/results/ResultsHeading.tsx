@@ -49,7 +49,7 @@ export const ResultsHeading = memo(function ResultsHeading({ found, onShowOnMap 
             {joined(
               [
                 !isPoint && target.corrected && t('search.corrected', { name: target.label }),
-                !isPoint && target.insteadOfStreet && t('search.insteadOfStreet', { place }),
+                !isPoint && target.insteadOfStreet && t('search.insteadOfStreet'),
                 any && unmatched && t('results.noMatch', { text: unmatched }),
                 t(`results.origin.${from}`, { place }),
               ],

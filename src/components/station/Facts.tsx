@@ -70,6 +70,9 @@ export function Facts({ station }: { station: Station }): ReactElement {
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Fact {...STATUS_LOOKS[station.status]} text={t(`status.${station.status}`)} />
       <Fact icon={station.open24h ? '24h' : ClockIcon} {...opening} />
+      {station.positionInDoubt && (
+        <Fact icon={TriangleAlertIcon} tone="caution" text={t('station.positionInDoubt')} />
+      )}
       {hasPromotion(station) && <Fact icon={BadgePercentIcon} tone="accent" text={t('station.promotion')} />}
     </View>
   );

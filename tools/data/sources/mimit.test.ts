@@ -66,6 +66,15 @@ test('a position far from its town is reported, and the station is kept', () => 
   const { stations, problems } = build([row().replace('44.22', '43.22')]);
   expect(stations).toHaveLength(1);
   expect(problems).toEqual([expect.stringContaining('attivi.csv:3: Forlì is 111 km away')]);
+  expect(stations[0].positionInDoubt).toBeUndefined();
+});
+
+test('a position inside another large city is marked for drivers, until a correction moves it', () => {
+  const files = ministryFiles([row().replace('44.22|12.04', '45.47|9.2')], [PRICE]);
+  expect(assembleFiles(files).stations).toMatchObject([{ city: 'Forlì', positionInDoubt: true }]);
+  const correction = { 'tables/fix.csv': 'id,lat,lon\nmimit-1,44.22,12.04\n' };
+  const [moved] = assembleFiles({ ...files, ...correction }).stations;
+  expect([moved.lat, moved.positionInDoubt]).toEqual([44.22, undefined]);
 });
 
 test('files that a spreadsheet saved with semicolons give the same dataset', () => {
