@@ -1,10 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { remoteLookup } from '../api/backend';
 import { mergeSuggestions } from '../search/placeLookup';
 import { MAX_QUERY_LENGTH } from '../search/suggestion';
 import type { Suggestion, SuggestionKind } from '../search/suggestion';
-import { loadTowns } from '../store/finder';
+import { finderStore, loadTowns } from '../store/finder';
 import { useIsOffline } from './useDevice';
 import { useFinder, useVicinity } from './useSearch';
 
@@ -43,26 +44,32 @@ interface Suggested {
   suggestions: Suggestion[];
   /** A higher limit would give more. */
   more: boolean;
+  /** There are none yet, because the towns are loading. */
+  waiting: boolean;
 }
 
 /** Up to `limit` suggestions: local ones on every keystroke, and remote ones below them when they arrive. */
 export function useSuggestions(kind: SuggestionKind, text: string, limit: number): Suggested {
   const finder = useFinder();
   const near = useVicinity();
+  // Without the towns, a city would lie at one of its stations, and one with no station would not exist.
+  const waiting = useStore(finderStore, (state) => state.awaitsTowns);
+  const asked = waiting ? '' : text;
   useEffect(() => {
     void loadTowns();
+    if (waiting) return;
     // After the screen has painted, and before the first keystroke.
     const timer = setTimeout(() => finder.prepare(kind));
     return () => clearTimeout(timer);
-  }, [finder, kind]);
+  }, [finder, kind, waiting]);
 
   const local = useMemo(
-    () => (text.trim() ? finder.suggest(kind, text, { near, limit: limit + 1 }) : NONE),
-    [finder, kind, text, near, limit],
+    () => (asked.trim() ? finder.suggest(kind, asked, { near, limit: limit + 1 }) : NONE),
+    [finder, kind, asked, near, limit],
   );
-  const remote = useRemotePlaces(kind, text.trim());
+  const remote = useRemotePlaces(kind, asked.trim());
   return useMemo(() => {
     const merged = mergeSuggestions(local, remote);
-    return { suggestions: merged.slice(0, limit), more: merged.length > limit };
-  }, [local, remote, limit]);
+    return { suggestions: merged.slice(0, limit), more: merged.length > limit, waiting };
+  }, [local, remote, limit, waiting]);
 }

@@ -12,8 +12,14 @@ let loading: Promise<void> | undefined;
 
 const currentFinder = (): Finder => createFinder(stationStore.getState().stations, gazetteer);
 
+interface FinderState {
+  finder: Finder;
+  /** The first try to load the towns has not ended yet. */
+  awaitsTowns: boolean;
+}
+
 /** The search engine over the dataset in use. It knows only the stations' own places until the towns load. */
-export const finderStore = createStore<{ finder: Finder }>(() => ({ finder: currentFinder() }));
+export const finderStore = createStore<FinderState>(() => ({ finder: currentFinder(), awaitsTowns: true }));
 
 stationStore.subscribe(() => finderStore.setState({ finder: currentFinder() }));
 
@@ -22,10 +28,11 @@ export function loadTowns(): Promise<void> {
   loading ??= loadGazetteer(bundle).then(
     (loaded) => {
       gazetteer = loaded;
-      finderStore.setState({ finder: currentFinder() });
+      finderStore.setState({ finder: currentFinder(), awaitsTowns: false });
     },
     () => {
       loading = undefined;
+      finderStore.setState({ awaitsTowns: false });
     },
   );
   return loading;

@@ -32,7 +32,7 @@ export function StopScreen({ slot }: { slot: Slot }): ReactElement {
   const leave = useLeaveOnce();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('city');
   const [text, setText] = useState('');
-  const { suggestions } = useSuggestions(kind, text, LIMIT);
+  const { suggestions, waiting } = useSuggestions(kind, text, LIMIT);
   const position = kind === 'postal' ? null : readPosition(text);
   const locating = useIsLocating();
   const problem = useLocationProblem();
@@ -93,7 +93,9 @@ export function StopScreen({ slot }: { slot: Slot }): ReactElement {
           </>
         ) : (
           suggestions.length === 0 &&
-          !position?.ok && <Message tone="muted">{t('results.noMatch', { text })}</Message>
+          !position?.ok && (
+            <Message tone="muted">{waiting ? t('search.loading') : t('results.noMatch', { text })}</Message>
+          )
         )}
       </ScrollBody>
     </Screen>

@@ -10,6 +10,7 @@ import { setText, useSession, useVicinity } from '../../hooks/useSearch';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import type { SuggestionKind } from '../../search/suggestion';
 import { Button } from '../ui/Button';
+import { Message } from '../ui/Message';
 import { MotorwayPicker } from './MotorwayPicker';
 import { OtherModes } from './OtherModes';
 import { QueryField } from './QueryField';
@@ -29,11 +30,11 @@ export function TypedSearch({ kind }: { kind: SuggestionKind }): ReactElement {
   const vicinity = useVicinity();
   const [expandedFor, setExpandedFor] = useState<string | null>(null);
   const limit = expandedFor === text ? MANY : FEW;
-  const { suggestions, more } = useSuggestions(kind, settled ? '' : text, limit);
+  const { suggestions, more, waiting } = useSuggestions(kind, settled ? '' : text, limit);
   const first = useSameContent(suggestions[0] ?? null);
   const typed = text.trim();
 
-  const unmatched = first ? '' : typed;
+  const unmatched = first || waiting ? '' : typed;
   const query = useMemo(
     () => settled ?? (first ? placeQuery(first) : unmatched ? unmatchedQuery(unmatched, vicinity) : null),
     [settled, first, unmatched, vicinity],
@@ -55,7 +56,9 @@ export function TypedSearch({ kind }: { kind: SuggestionKind }): ReactElement {
         />
       }
     >
-      {typed ? (
+      {typed && waiting && !settled ? (
+        <Message tone="muted">{t('search.loading')}</Message>
+      ) : typed ? (
         suggestions.length > 0 && (
           <View className="pb-2">
             <SuggestionList suggestions={suggestions} onChoose={chooseAndShow} />
