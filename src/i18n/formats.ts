@@ -1,5 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
+import { remembered } from '../domain/remembered';
+
 export interface Formats {
   number(value: number): string;
   percent(share: number): string;
@@ -14,18 +16,10 @@ export interface Formats {
 }
 
 /** Intl formatters are slow to make and slow to call on phones, so each is made once and remembers its answers. */
-function remembering<K, V>(compute: (key: K) => V): (key: K) => V {
-  const known = new Map<K, V>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as V;
-  };
-}
-
-export const formatsFor = remembering((tag: string): Formats => {
+export const formatsFor = remembered((tag: string): Formats => {
   const numbers = (options?: Intl.NumberFormatOptions): ((value: number) => string) => {
     let format: Intl.NumberFormat | undefined;
-    return remembering((value) => (format ??= new Intl.NumberFormat(tag, options)).format(value));
+    return remembered((value) => (format ??= new Intl.NumberFormat(tag, options)).format(value));
   };
   const dates = (options: Intl.DateTimeFormatOptions): ((time: Date | string) => string) => {
     let format: Intl.DateTimeFormat | undefined;
@@ -36,7 +30,7 @@ export const formatsFor = remembering((tag: string): Formats => {
   const [time, weekday] = [dates(clock), dates({ weekday: 'short' })];
   const number = numbers();
   const tenths = numbers({ minimumFractionDigits: 1 });
-  const money = remembering((currency: string) =>
+  const money = remembered((currency: string) =>
     numbers({ style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 3 }),
   );
   const radius = (km: number): string => `${number(Math.round(km))}\u00a0km`;

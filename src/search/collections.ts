@@ -36,15 +36,6 @@ export function lazy<V>(make: () => V): () => V {
   return () => (made ??= { value: make() }).value;
 }
 
-/** Computes the value for each key once. */
-export function remembered<K, V>(compute: (key: K) => V): (key: K) => V {
-  const values = new Map<K, V>();
-  return (key) => {
-    if (!values.has(key)) values.set(key, compute(key));
-    return values.get(key) as V;
-  };
-}
-
 /**
  * The positions at which `groups` holds each number below `groupCount`; a negative one is in no group. Each is
  * chained to the next, which takes far less memory than a list per group.

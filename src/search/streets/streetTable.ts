@@ -1,5 +1,6 @@
+import { remembered } from '../../domain/remembered';
 import type { PricedStation } from '../../domain/station';
-import { addTo, positionsByGroup, remembered } from '../collections';
+import { addTo, positionsByGroup } from '../collections';
 import { buildKeyIndex } from '../text/keyIndex';
 import type { KeyIndex } from '../text/keyIndex';
 import { NO_TOWN } from '../towns/places';
