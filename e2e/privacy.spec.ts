@@ -9,8 +9,10 @@ test('only the backend is called, and a position goes only to /route', async ({ 
   await tour(app, () => {});
   // Coordinates in a field that is meant for names must not be looked up either.
   await app.menu('search');
-  await app.searchBy('city', '45.4642, 9.19');
-  await app.page.waitForTimeout(1000);
+  for (const position of ['45.4642, 9.19', '45.4 9.2', '45 27 51 N 9 11 24 E']) {
+    await app.searchBy('city', position);
+    await app.page.waitForTimeout(1000);
+  }
   const lookedUp = app.page.waitForRequest('**/places?q=Parma');
   await app.searchBy('city', 'Parma');
   await lookedUp;
@@ -26,7 +28,7 @@ test('only the backend is called, and a position goes only to /route', async ({ 
     ...new Set(sent.filter(({ content }) => pattern.test(content)).map(({ url }) => url.pathname)),
   ];
   expect([...new Set(sent.map(({ url }) => url.origin))]).toEqual([backend.url]);
-  expect(pathsWith(/\b45[.,]4|\b9[.,]19|\b(lat|lon)\b/)).toEqual(['/route']);
+  expect(pathsWith(/\b45([.,]4| 27)|\b9[.,]19|\b(lat|lon)\b/)).toEqual(['/route']);
   expect(pathsWith(/installId/)).toEqual(['/reports']);
   expect(await context.cookies()).toEqual([]);
 });

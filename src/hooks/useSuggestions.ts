@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { remoteLookup } from '../api/backend';
+import { mayHoldPosition } from '../search/coordinates/mayHoldPosition';
 import { mergeSuggestions } from '../search/placeLookup';
 import { MAX_QUERY_LENGTH } from '../search/suggestion';
 import type { Suggestion, SuggestionKind } from '../search/suggestion';
@@ -16,7 +17,7 @@ const NONE: Suggestion[] = [];
 /** Coordinates typed into the wrong field are a position all the same, and stay on the device. */
 function mayAskBackend(kind: SuggestionKind, text: string): boolean {
   const fits = text.length >= MIN_REMOTE_LENGTH && text.length <= MAX_QUERY_LENGTH;
-  return fits && kind !== 'motorway' && !/\d[.,]\d{2}|°|:\/\//.test(text);
+  return fits && kind !== 'motorway' && !mayHoldPosition(text);
 }
 
 /** The backend's places for this very text, once typing has paused. A reply to older text is cancelled. */

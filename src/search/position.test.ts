@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 
+import { mayHoldPosition } from './coordinates/mayHoldPosition';
 import { readPosition, readPositionFields } from './position';
 
 function expectPoint(reading, lat, lon) {
@@ -128,4 +129,17 @@ describe('the two fields', () => {
   ])('%j and %j are refused as %s', (lat, lon, problem) => {
     expect(readPositionFields(lat, lon)).toEqual({ ok: false, problem });
   });
+});
+
+describe('text in another field', () => {
+  it.each([
+    ...MILAN,
+    ...['45.5 9.2', '45,5', '45.4642, 9.19 Milano', '45º27', 'N45 27 51', '45:27:51N 9:11:24E', '45N 9E'],
+    ...['lat 45 lon 9', 'maps.app.goo.gl/abc', 'www.example.org/place', '8FQFF57R+MR', 'F57R+MR Milano'],
+  ])('may hold a position in %j', (text) => expect(mayHoldPosition(text)).toBe(true));
+
+  it.each([
+    ...['Este', 'Sur', 'St. Wendel', 'Praha 4', '40024 Castel San Pietro', 'via emilia 12, modena'],
+    ...['01067', '040 01', '00-120', '1234-567', 'E-28001', 'S-111 20', '1234 NE', 'E1 6AN', 'A12 C3D4'],
+  ])('holds none in %j', (text) => expect(mayHoldPosition(text)).toBe(false));
 });
