@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { clockStore } from '../store/clock';
@@ -26,6 +26,12 @@ export function useIsOffline(): boolean {
 /** The time, to the minute. */
 export function useNow(): Date {
   return useStore(clockStore, (state) => state.now);
+}
+
+/** The device's clock, for opening hours. Unless it is `needed`, it stands still. */
+export function useWallClock(needed: boolean = true): Date {
+  const minute = useStore(clockStore, (state) => (needed ? state.wallMinute : 0));
+  return useMemo(() => new Date(minute), [minute]);
 }
 
 /** The time, changing only once in each period: for work that is too dear to redo every minute. */

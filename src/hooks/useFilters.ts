@@ -5,12 +5,11 @@ import type { FilterChoice, Filters, StationFilter } from '../domain/filters';
 import { headlinePrice } from '../domain/prices';
 import type { Price, PricedStation } from '../domain/station';
 import { preferenceStore } from '../store/preferences';
-import { useNowEvery } from './useDevice';
+import { useNowEvery, useWallClock } from './useDevice';
 import { usePreference } from './usePreferences';
 import { useAllStations } from './useDataset';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * 60_000;
 
 export function useFilters(): Filters {
   return usePreference('filters');
@@ -31,8 +30,8 @@ export function clearFilters(): void {
 /** The active filters as one function. It follows the clock only while "open now" is on. */
 export function useStationFilter(): StationFilter {
   const filters = useFilters();
-  const time = useNowEvery(filters.openNow ? MINUTE_MS : Number.MAX_SAFE_INTEGER);
-  return useMemo(() => createFilter(filters, new Date(time)), [filters, time]);
+  const clock = useWallClock(filters.openNow);
+  return useMemo(() => createFilter(filters, clock), [filters, clock]);
 }
 
 export function useShownStations(): PricedStation[] {

@@ -15,19 +15,23 @@ export interface Formats {
   upcoming(time: Date, now: Date): string;
 }
 
-/** Intl formatters are slow to make and slow to call on phones, so each is made once and remembers its answers. */
+/** Intl formatters are slow to make and slow to call on phones, so those that cards use are made once. */
 export const formatsFor = remembered((tag: string): Formats => {
   const numbers = (options?: Intl.NumberFormatOptions): ((value: number) => string) => {
     let format: Intl.NumberFormat | undefined;
     return remembered((value) => (format ??= new Intl.NumberFormat(tag, options)).format(value));
   };
-  const dates = (options: Intl.DateTimeFormatOptions): ((time: Date | string) => string) => {
+  // A formatter keeps the time zone that it was made in, so one that is kept is given a date's local fields as UTC.
+  const localFields = (options: Intl.DateTimeFormatOptions): ((time: Date) => string) => {
     let format: Intl.DateTimeFormat | undefined;
-    return (time) => (format ??= new Intl.DateTimeFormat(tag, options)).format(new Date(time));
+    return (time) =>
+      (format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })).format(
+        time.getTime() - time.getTimezoneOffset() * 60_000,
+      );
   };
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const clock = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
-  const [time, weekday] = [dates(clock), dates({ weekday: 'short' })];
+  const [time, weekday] = [localFields(clock), localFields({ weekday: 'short' })];
   const number = numbers();
   const tenths = numbers({ minimumFractionDigits: 1 });
   const money = remembered((currency: string) =>
@@ -44,8 +48,8 @@ export const formatsFor = remembered((tag: string): Formats => {
       return km < 99.95 ? `${tenths(Math.round(km * 10) / 10)}\u00a0km` : radius(km);
     },
     money: (amount, currency) => money(currency)(amount),
-    date: dates(day),
-    dateTime: dates({ ...day, ...clock }),
+    date: (iso) => new Date(iso).toLocaleDateString(tag, day),
+    dateTime: (iso) => new Date(iso).toLocaleString(tag, { ...day, ...clock }),
     upcoming: (at, now) => (differenceInHours(at, now) < 24 ? time(at) : `${weekday(at)} ${time(at)}`),
   };
 });

@@ -7,10 +7,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { COLORS } from '../../src/theme/colors';
 import { bundledTowns, encodePlaces } from '../../tools/places/placeFiles';
 import { AT } from '../gazetteer';
-import { station } from '../stations';
+import { hours, station } from '../stations';
 import { install } from './app';
 import { relayedBackend } from './backend';
-import { connect, phone } from './phone';
+import { bringToFront, connect, phone } from './phone';
 import { openApp } from './screens';
 import { compiledStyles } from './styles';
 
@@ -56,6 +56,22 @@ test('the first launch, offline, lists the stations near the driver', async () =
   await app.tap('Near me');
   expect(listed(app)).toEqual(['Metano (Centro)', 'Metano Nord']);
   expect(app.getByRole('heading', { name: '2 stations within 25 km' })).toBeTruthy();
+});
+
+test('hours follow the device into a time zone that `Date` has not heard of', async () => {
+  const deviceClock = jest.spyOn(Date.prototype, 'toLocaleTimeString').mockReturnValue('19:30');
+  await install([{ ...STATIONS[1], hoursStructured: hours('08:00', '20:00') }]);
+  phone.location.fix = AT.milano;
+  const app = await openApp('/filters');
+  await app.tap('Open now', 'checkbox');
+  await app.step(() => jest.requireActual('expo-router').router.navigate('/'));
+  await app.tap('Near me');
+  expect(app.getByText('Open · closes 20:00')).toBeTruthy();
+
+  deviceClock.mockReturnValue('20:30');
+  await app.step(bringToFront);
+  expect(listed(app)).toEqual([]);
+  deviceClock.mockRestore();
 });
 
 test('with location denied, a city by its foreign name leads to a station', async () => {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { openState } from '../../domain/hours';
 import { hasPromotion } from '../../domain/station';
 import type { Station, Status } from '../../domain/station';
-import { useNow } from '../../hooks/useDevice';
+import { useWallClock } from '../../hooks/useDevice';
 import { useFormats } from '../../hooks/useLocale';
 import type { Formats } from '../../i18n/formats';
 import { Icon } from '../ui/Icon';
@@ -65,7 +65,7 @@ function openingFact(t: TFunction, formats: Formats, station: Station, now: Date
 /** Whether it works, whether it is open, and its badges. */
 export function Facts({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation();
-  const opening = openingFact(t, useFormats(), station, useNow());
+  const opening = openingFact(t, useFormats(), station, useWallClock());
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Fact {...STATUS_LOOKS[station.status]} text={t(`status.${station.status}`)} />
