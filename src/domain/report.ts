@@ -9,7 +9,7 @@ export const MAX_REPORTS_PER_HOUR = 3;
 
 const identifier = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
 
-export const ReportSchema = v.object({
+const ReportSchema = v.object({
   localId: identifier,
   stationId: StationIdSchema,
   gasType: v.nullish(v.picklist(GAS_TYPES), null),

@@ -1,7 +1,7 @@
 import type { LatLon } from './geo';
 import type { RouteLine } from './routing';
 
-export const MAX_ROUTE_NAME_LENGTH = 60;
+const MAX_ROUTE_NAME_LENGTH = 60;
 
 export interface Stop extends LatLon {
   label: string;

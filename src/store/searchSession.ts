@@ -62,7 +62,7 @@ export function setText(kind: SuggestionKind, text: string): void {
   change({ texts: { ...texts, [kind]: text }, chosen: { ...chosen, [kind]: undefined } });
 }
 
-export function setPosition(position: SearchSession['position']): void {
+function setPosition(position: SearchSession['position']): void {
   change({ mode: 'position', position });
 }
 

@@ -51,7 +51,7 @@ const STORES = [
 ];
 
 /** Starts the app's stores with no screen, and gives their exports at once. */
-export function startStores() {
+function startStores() {
   newProcess();
   const app = Object.assign({}, ...STORES.map((name) => jest.requireActual(`../../src/store/${name}`)));
   app.launch();

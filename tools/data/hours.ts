@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import OpeningHours from 'opening_hours';
 
+import { remembered } from '../../src/domain/remembered';
 import type { OpeningInterval } from '../../src/domain/station';
 import { describeHours } from './hoursText';
 import type { StationHours } from './hoursText';
@@ -71,12 +72,11 @@ function evaluate(text: string): StationHours | string {
   return describeHours(toIntervals(week));
 }
 
-const evaluated = new Map<string, StationHours | string>();
+const evaluated = remembered(evaluate);
 
 /** Reads hours in OpenStreetMap's syntax as an ordinary week. */
 export function readHours(text: string): StationHours {
-  const hours = evaluated.get(text) ?? evaluate(text);
-  evaluated.set(text, hours);
+  const hours = evaluated(text);
   if (typeof hours === 'string') throw new BadValue(`openingHours ${quoted(text)} ${hours}`);
   return hours;
 }

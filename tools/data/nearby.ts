@@ -1,7 +1,7 @@
 import type { LatLon } from '../../src/domain/geo';
 import { createRadiusIndex } from '../../src/search/radius';
 
-export type FindNearby<T> = (center: LatLon, radiusKm: number) => { item: T; km: number }[];
+type FindNearby<T> = (center: LatLon, radiusKm: number) => { item: T; km: number }[];
 
 /** Indexes points, and gives a function that lists those within a radius, the nearest first. */
 export function indexPoints<T extends LatLon>(items: readonly T[]): FindNearby<T> {

@@ -1,32 +1,19 @@
 import { distanceKm } from '../../src/domain/geo';
 import type { Station } from '../../src/domain/station';
+import { groupBy, lazy } from '../../src/search/collections';
 import { europeanTowns } from '../places/towns';
 import type { Town } from '../places/towns';
 import { indexPoints } from './nearby';
-import type { FindNearby } from './nearby';
 
 const MIN_POPULATION = 1000;
 const MAX_KM_TO_ANY_TOWN = 150;
 const MAX_KM_TO_OWN_CITY = 25;
 const INNER_CITY = { km: 5, population: 50_000 };
 
-interface Gazetteer {
-  findNearby: FindNearby<Town>;
-  byName: Map<string, Town[]>;
-}
-
-let loaded: Gazetteer | undefined;
-
-function gazetteer(): Gazetteer {
-  if (loaded) return loaded;
+const gazetteer = lazy(() => {
   const towns = europeanTowns().filter((town) => !town.district && town.population >= MIN_POPULATION);
-  const byName = new Map<string, Town[]>();
-  for (const town of towns) {
-    const key = town.countryCode + town.name;
-    byName.set(key, [...(byName.get(key) ?? []), town]);
-  }
-  return (loaded = { findNearby: indexPoints(towns), byName });
-}
+  return { findNearby: indexPoints(towns), byName: groupBy(towns, (town) => town.countryCode + town.name) };
+});
 
 /** The closest town in the station's country, or null when none is anywhere near. */
 export function closestTown(station: Station): Town | null {

@@ -1,8 +1,4 @@
+import { runMain } from '../run/runMain';
 import { findCommand } from './command';
 
-findCommand()
-  .parseAsync()
-  .catch((error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  });
+runMain(() => findCommand().parseAsync());

@@ -16,7 +16,6 @@ export { default as CrosshairIcon } from 'lucide-react-native/icons/crosshair';
 export { default as FlagIcon } from 'lucide-react-native/icons/flag';
 export { default as FuelIcon } from 'lucide-react-native/icons/fuel';
 export { default as HashIcon } from 'lucide-react-native/icons/hash';
-export { default as RotateCcwClockIcon } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as ListFilterIcon } from 'lucide-react-native/icons/list-filter';
 export { default as LocateFixedIcon } from 'lucide-react-native/icons/locate-fixed';
 export { default as MailboxIcon } from 'lucide-react-native/icons/mailbox';

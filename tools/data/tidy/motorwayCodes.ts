@@ -1,3 +1,5 @@
+import { remembered } from '../../../src/domain/remembered';
+
 /** The letters of motorway codes, where they are not just A. European routes (E) count everywhere. */
 const LETTERS = Object.entries({
   'CZ SK': 'D|R',
@@ -47,19 +49,13 @@ function spell(letters: string, number: string, countryCode: string): string {
   return `${prefix}${hyphen}${Number(number)}`;
 }
 
-const patterns = new Map<string, RegExp>();
-
-function codePattern(countryCode: string): RegExp {
+const codePattern = remembered((countryCode: string): RegExp => {
   const letters = LETTERS.find(([countries]) => countries.includes(countryCode))?.[1] ?? 'A';
-  const pattern =
-    patterns.get(letters) ??
-    new RegExp(
-      `(?<![\\p{L}\\d])(?<!\\b\\p{L}\\.)(${letters.replace('RA', 'R\\.?A\\.?')}|BAB|E)([ -]?)(\\d{1,3})(?![\\p{L}\\d]|[.,+]\\d| (?:m|mt|metri|metros)\\b)`,
-      'giu',
-    );
-  patterns.set(letters, pattern);
-  return pattern;
-}
+  return new RegExp(
+    `(?<![\\p{L}\\d])(?<!\\b\\p{L}\\.)(${letters.replace('RA', 'R\\.?A\\.?')}|BAB|E)([ -]?)(\\d{1,3})(?![\\p{L}\\d]|[.,+]\\d| (?:m|mt|metri|metros)\\b)`,
+    'giu',
+  );
+});
 
 /**
  * The motorway codes in a street or a station's name. In a street, "A3" is a house number unless it comes
