@@ -1,6 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { remembered } from '../domain/remembered';
+import { lazy } from '../search/collections';
 
 export interface Formats {
   number(value: number): string;
@@ -18,16 +19,13 @@ export interface Formats {
 /** Intl formatters are slow to make and slow to call on phones, so those that cards use are made once. */
 export const formatsFor = remembered((tag: string): Formats => {
   const numbers = (options?: Intl.NumberFormatOptions): ((value: number) => string) => {
-    let format: Intl.NumberFormat | undefined;
-    return remembered((value) => (format ??= new Intl.NumberFormat(tag, options)).format(value));
+    const formatter = lazy(() => new Intl.NumberFormat(tag, options));
+    return remembered((value) => formatter().format(value));
   };
   // A formatter keeps the time zone that it was made in, so one that is kept is given a date's local fields as UTC.
   const localFields = (options: Intl.DateTimeFormatOptions): ((time: Date) => string) => {
-    let format: Intl.DateTimeFormat | undefined;
-    return (time) =>
-      (format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })).format(
-        time.getTime() - time.getTimezoneOffset() * 60_000,
-      );
+    const formatter = lazy(() => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
+    return (time) => formatter().format(time.getTime() - time.getTimezoneOffset() * 60_000);
   };
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const clock = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;

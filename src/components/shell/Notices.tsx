@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +26,7 @@ function Banner({ urgent, children }: { urgent?: boolean; children: string }): R
 }
 
 /** The status bar's room, and slim banners below it. The map also gets the `reminders` that Settings explains. */
-export function Notices({ reminders = false }: { reminders?: boolean }): ReactElement {
+export const Notices = memo(function Notices({ reminders = false }: { reminders?: boolean }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const meta = useDatasetMeta();
@@ -44,4 +45,4 @@ export function Notices({ reminders = false }: { reminders?: boolean }): ReactEl
       )}
     </View>
   );
-}
+});
